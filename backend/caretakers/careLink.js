@@ -1,0 +1,87 @@
+import { signalChange } from '../core/bus.js';
+import { rowById, updateRow } from '../core/database/rows.js';
+import { phaseOf, startOfDayIn } from '../core/days.js';
+import { found } from '../core/errors.js';
+import { publicViewOf } from '../finder/publicView.js';
+import { reportSlippedFromCare } from '../lost/lostAlerts.js';
+import { householdOf } from '../pets/household.js';
+import { replyToFinder } from '../scans/replies.js';
+import { scansOf } from '../scans/scans.js';
+
+const MOST_EVENTS_SHOWN = 30;
+
+/** A link with the `duties` that have not ended, or null when it has none left. */
+export async function findCareLink({ db, now }, token) {
+  const link = await db.selectFrom('careLinks').selectAll().where('token', '=', token).executeTakeFirst();
+  if (!link) return null;
+  const all = await db
+    .selectFrom('caretakers')
+    .innerJoin('pets', 'pets.id', 'petId')
+    .selectAll('caretakers')
+    .select('ownerId')
+    .where('linkId', '=', link.id)
+    .orderBy('pets.createdAt')
+    .execute();
+  const duties = all
+    .map((duty) => ({ ...duty, phase: phaseOf(duty, now()), startsAt: startOfDayIn(duty.startsOn, duty.timeZone) }))
+    .filter((duty) => duty.phase !== 'after');
+  return duties.length ? { ...link, ownerId: duties[0].ownerId, duties } : null;
+}
+
+export const liveCareLink = async (services, token) => found(await findCareLink(services, token), 'link');
+
+/** The topics that a caretaker's open page hears. */
+export async function careTopics(services, token) {
+  const link = await findCareLink(services, token);
+  return link && [link.pushToken, link.id];
+}
+
+/** Notes that the link was opened, and in which language its alerts should come. */
+export async function noteOpening(services, link, language) {
+  if (link.openedAt && link.language === language) return;
+  await services.transact(async (inside) => {
+    await updateRow(inside.db, 'careLinks', link.id, { openedAt: link.openedAt ?? inside.now(), language });
+    signalChange(inside, [{ id: link.ownerId }]);
+  });
+}
+
+async function eventsSince(services, petId, since) {
+  const { items: scans } = await scansOf(services, petId, { limit: MOST_EVENTS_SHOWN }, since);
+  const sightings = await services.db
+    .selectFrom('sightings')
+    .selectAll()
+    .where('petId', '=', petId)
+    .where('at', '>=', since)
+    .orderBy('at', 'desc')
+    .limit(MOST_EVENTS_SHOWN)
+    .execute();
+  return [
+    ...scans.map((scan) => ({ ...scan, kind: 'scan' })),
+    ...sightings.map((sighting) => ({ ...sighting, kind: 'sighting', replies: [] })),
+  ].sort((a, b) => b.at - a.at);
+}
+
+/** What the caretaker may see of one pet: before the period, only the pet and the dates. */
+export async function describeDuty(services, { petId, phase, startsOn, endsOn, timeZone, startsAt }) {
+  const household = await householdOf(services, petId);
+  const { pet, medical } = await publicViewOf(services.db, household);
+  const { name, species, breed, photoUrl } = pet;
+  const always = { petId, phase, startsOn, endsOn, timeZone, pet: { name, species, breed, photoUrl } };
+  if (phase !== 'during') return always;
+  const { phone, whatsapp } = household.owner;
+  return { ...always, pet, medical, owner: { phone, whatsapp }, events: await eventsSince(services, petId, startsAt) };
+}
+
+const activeDuty = (link, petId) => link.duties.find((duty) => duty.petId === petId && duty.phase === 'during');
+
+export async function replyAsCaretaker(services, link, scanId, reply) {
+  const scan = await rowById(services.db, 'scans', scanId);
+  const duty = scan && activeDuty(link, scan.petId);
+  found(duty && scan.at >= duty.startsAt, 'scan');
+  await replyToFinder(services, scanId, { by: 'caretaker', name: duty.name }, reply);
+}
+
+export async function reportSlippedAsCaretaker(services, link, petId) {
+  found(activeDuty(link, petId), 'pet');
+  await reportSlippedFromCare(services, petId);
+}
