@@ -37,7 +37,13 @@ export const toggle = z.boolean('Use true or false.');
 export const email = z
   .string('Enter your e-mail address.')
   .max(254, 'That e-mail address is too long.')
-  .overwrite((value) => value.normalize('NFKC').replace(/\p{Cf}/gu, '').trim().toLowerCase())
+  .overwrite((value) =>
+    value
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase(),
+  )
   .refine(
     (value) => z.regexes.html5Email.test(value) && /@.+\./.test(value),
     'Enter an e-mail address such as name@example.com.',

@@ -47,7 +47,8 @@ export function readPhone(input, homeCountry) {
   const country = homeCountry || undefined;
   const text = tidy(input);
   if (!text) return { problem: 'Enter a phone number.' };
-  if (findPhoneNumbersInText(text, country).length > 1) return { problem: 'Enter one number only.' };
+  if (findPhoneNumbersInText(text, country).length > 1)
+    return { problem: 'Enter one number only.' };
 
   const number = parse(text, country);
   if (number?.isValid()) return { number: joinExtension(number.number, number.ext) };
@@ -79,6 +80,8 @@ export const callLink = (number) => `tel:${number.replace(EXTENSION_MARK, ',')}`
 
 export function whatsappLink(number, greeting) {
   // WhatsApp knows Argentine mobiles only with the 9 that people leave out at home.
-  const digits = splitExtension(number).phone.replace(/^\+549?/, '+549').slice(1);
+  const digits = splitExtension(number)
+    .phone.replace(/^\+549?/, '+549')
+    .slice(1);
   return `https://wa.me/${digits}?text=${encodeURIComponent(greeting)}`;
 }

@@ -30,5 +30,11 @@ export function measureWalk(points) {
   const trackedMs = kept.length ? kept.at(-1).t - kept[0].t : 0;
   if (trackedMs < SHORTEST_MS) unverifiedReason ??= 'too_short';
   if (kept.length < FEWEST_POINTS) unverifiedReason ??= 'too_few_points';
-  return { kept, distanceM: Math.round(metres), verified: !unverifiedReason, unverifiedReason };
+  return {
+    kept,
+    metres,
+    distanceM: Math.round(metres),
+    verified: !unverifiedReason,
+    unverifiedReason,
+  };
 }

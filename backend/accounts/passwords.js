@@ -13,7 +13,11 @@ let decoyHash;
 export function checkPassword(services, { user, email, password, address }, refusal) {
   // Counted per password, so a reset opens an account that someone else's guesses have shut.
   const account = `${email} ${user?.passwordHash}`;
-  const quotas = { passwordsPerPair: `${account} ${address}`, passwordsPerAddress: address, passwordsPerAccount: account };
+  const quotas = {
+    passwordsPerPair: `${account} ${address}`,
+    passwordsPerAddress: address,
+    passwordsPerAccount: account,
+  };
   return limitFailures(services, quotas, async () => {
     decoyHash ??= await hashPassword(newSecret());
     if (!(await verify(user?.passwordHash ?? decoyHash, canonical(password)))) throw refusal;

@@ -1,9 +1,21 @@
 import { z } from 'zod';
 import * as field from '../../common/fields.js';
-import { emailInput, HELPER_ROLES, profileInput, registerInput, ROLES, signInInput } from '../../common/inputs.js';
+import {
+  emailInput,
+  HELPER_ROLES,
+  profileInput,
+  registerInput,
+  ROLES,
+  signInInput,
+} from '../../common/inputs.js';
 import { clientAddress, routesOf } from '../core/http/route.js';
 import { bySecret, flag, maybeText, moment } from '../core/http/shapes.js';
-import { confirmEmail, mailPasswordReset, resendConfirmation, resetPassword } from './mailedLinks.js';
+import {
+  confirmEmail,
+  mailPasswordReset,
+  resendConfirmation,
+  resetPassword,
+} from './mailedLinks.js';
 import { endSessions } from './sessions.js';
 import { register, signIn } from './signIn.js';
 import { changeProfile, presentUser, requestRole } from './users.js';
@@ -34,7 +46,13 @@ export function accountRoutes(app, services) {
 
   route(
     'POST /api/accounts/v1/register',
-    { summary: 'Create an account', open: true, body: registerInput, status: 201, returns: signedInShape },
+    {
+      summary: 'Create an account',
+      open: true,
+      body: registerInput,
+      status: 201,
+      returns: signedInShape,
+    },
     (request) => register(services, request.body, clientAddress(request)).then(presentSignedIn),
   );
 
@@ -48,7 +66,9 @@ export function accountRoutes(app, services) {
     services.transact((inside) => endSessions(inside, user.id, session.id)),
   );
 
-  route('GET /api/accounts/v1/me', { summary: 'Your account', returns: userShape }, ({ user }) => presentUser(user));
+  route('GET /api/accounts/v1/me', { summary: 'Your account', returns: userShape }, ({ user }) =>
+    presentUser(user),
+  );
 
   route(
     'PATCH /api/accounts/v1/me',
@@ -66,7 +86,11 @@ export function accountRoutes(app, services) {
     ({ user, body }) => requestRole(services.db, user, body.role).then(presentUser),
   );
 
-  route('POST /api/accounts/v1/resend-confirmation', { summary: 'Send the confirmation link again' }, ({ user }) => resendConfirmation(services, user));
+  route(
+    'POST /api/accounts/v1/resend-confirmation',
+    { summary: 'Send the confirmation link again' },
+    ({ user }) => resendConfirmation(services, user),
+  );
 
   route(
     'POST /api/accounts/v1/confirm',
@@ -82,7 +106,11 @@ export function accountRoutes(app, services) {
 
   route(
     'POST /api/accounts/v1/reset-password',
-    { summary: "Set a password with a reset link's token", open: true, body: bySecret.extend({ password: field.newPassword }) },
+    {
+      summary: "Set a password with a reset link's token",
+      open: true,
+      body: bySecret.extend({ password: field.newPassword }),
+    },
     ({ body }) => resetPassword(services, body.token, body.password),
   );
 }

@@ -11,7 +11,10 @@ export async function openSession(inside, userId) {
   const token = newSecret();
   const { pushToken } = await lockRow(inside, 'users', userId);
   await insertRow(db, 'sessions', { id: digest(token), userId, createdAt: now(), seenAt: now() });
-  return { token, user: await updateRow(db, 'users', userId, { pushToken: pushToken ?? newSecret() }) };
+  return {
+    token,
+    user: await updateRow(db, 'users', userId, { pushToken: pushToken ?? newSecret() }),
+  };
 }
 
 export async function readSession({ db, now }, token) {
@@ -46,7 +49,15 @@ export async function endSessions(inside, userId, sessionId) {
     .$if(Boolean(sessionId), (all) => all.where('id', '=', sessionId))
     .returning('id')
     .execute();
-  const another = await db.selectFrom('sessions').select('id').where('userId', '=', userId).limit(1).executeTakeFirst();
+  const another = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .limit(1)
+    .executeTakeFirst();
   if (!another) await updateRow(db, 'users', userId, { pushToken: null });
-  signalEnd(inside, ended.map((session) => session.id));
+  signalEnd(
+    inside,
+    ended.map((session) => session.id),
+  );
 }

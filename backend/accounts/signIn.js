@@ -14,7 +14,14 @@ export async function register(services, { email, password, country, timeZone },
   return services.transact(async (inside) => {
     const user = await inside.db
       .insertInto('users')
-      .values({ id: newId(), email, passwordHash, country, timeZone: timeZone ?? 'UTC', createdAt: inside.now() })
+      .values({
+        id: newId(),
+        email,
+        passwordHash,
+        country,
+        timeZone: timeZone ?? 'UTC',
+        createdAt: inside.now(),
+      })
       .onConflict((clash) => clash.column('email').doNothing())
       .returningAll()
       .executeTakeFirst();

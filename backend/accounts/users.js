@@ -9,7 +9,8 @@ import { matchCityAlerts } from '../lost/fanOut.js';
 import { withdrawAlertsOf } from '../lost/lostAlerts.js';
 import { withdrawAllTrustIn } from '../pets/entrusting.js';
 
-export const userByEmail = (db, email) => db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+export const userByEmail = (db, email) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
 export const presentUser = (user) => ({ ...user, ...splitExtension(user.phone) });
 
@@ -41,7 +42,12 @@ export const requestRole = (db, user, role) =>
   updateRow(db, 'users', user.id, { requestedRole: role === user.role ? null : role });
 
 export const listRoleRequests = (db) =>
-  db.selectFrom('users').selectAll().where('requestedRole', 'is not', null).orderBy('email').execute();
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('requestedRole', 'is not', null)
+    .orderBy('email')
+    .execute();
 
 export const grantRole = (services, userId, role) =>
   services.transact(async (inside) => {

@@ -45,9 +45,23 @@ export async function announce(inside, notices) {
         tokens.push(recipient.pushToken);
       }
       if (recipient.alertAddress) {
-        const { subject, text, footer } = wordMail(inside.settings.publicUrl, recipient, { title, body }, news);
+        const { subject, text, footer } = wordMail(
+          inside.settings.publicUrl,
+          recipient,
+          { title, body },
+          news,
+        );
         const { alertAddress: address, coverEndsAt: expiresAt } = recipient;
-        letters.push({ recipientId: recipient.id, petId, address, subject, text, footer, urgent, expiresAt });
+        letters.push({
+          recipientId: recipient.id,
+          petId,
+          address,
+          subject,
+          text,
+          footer,
+          urgent,
+          expiresAt,
+        });
       }
     }
   }

@@ -22,7 +22,13 @@ export const sendTestAlert = (services, ownerId, petId) =>
     await spend(inside, 'testAlerts', ownerId);
     const { pet, owner, caretaker, guardians } = await householdOf(inside, petId);
     const news = { event: 'test', pet, at: inside.now(), path: `/pets/${petId}` };
-    await announce(inside, [{ id: newId(), kind: 'test', recipients: guardians, news, urgent: true }]);
+    await announce(inside, [
+      { id: newId(), kind: 'test', recipients: guardians, news, urgent: true },
+    ]);
     const isMailed = (guardian) => Boolean(services.settings.smtpUrl && guardian?.alertAddress);
-    return { email: isMailed(owner), caretaker: Boolean(caretaker), caretakerEmail: isMailed(caretaker) };
+    return {
+      email: isMailed(owner),
+      caretaker: Boolean(caretaker),
+      caretakerEmail: isMailed(caretaker),
+    };
   });

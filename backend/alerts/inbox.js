@@ -17,7 +17,8 @@ const alertsOf = (db, user) =>
     .select(['ownerId', 'photoId', 'outcome', 'reachedCount'])
     .where('recipientId', '=', user.id);
 
-export const maySeeReach = (user, ownerId) => user.id === ownerId || HELPER_ROLES.includes(user.role);
+export const maySeeReach = (user, ownerId) =>
+  user.id === ownerId || HELPER_ROLES.includes(user.role);
 
 const presentTo = (user) => (alert) => ({
   ...alert,
@@ -30,21 +31,38 @@ export const listAlerts = (db, user, page) =>
   readPage(alertsOf(db, user), 'alerts', 'at', page, presentTo(user));
 
 export async function countUnread(db, user) {
-  const unread = db.selectFrom('alerts').select('at').where('recipientId', '=', user.id).where('at', '>', user.alertsSeenAt);
+  const unread = db
+    .selectFrom('alerts')
+    .select('at')
+    .where('recipientId', '=', user.id)
+    .where('at', '>', user.alertsSeenAt);
   return (await unread.limit(MOST_UNREAD_COUNTED).execute()).length;
 }
 
 export async function markSeen({ db, now }, user, upTo) {
   const alertsSeenAt = Math.min(upTo, now());
-  await db.updateTable('users').set({ alertsSeenAt }).where('id', '=', user.id).where('alertsSeenAt', '<', alertsSeenAt).execute();
+  await db
+    .updateTable('users')
+    .set({ alertsSeenAt })
+    .where('id', '=', user.id)
+    .where('alertsSeenAt', '<', alertsSeenAt)
+    .execute();
 }
 
 /** The newest alerts since a device last looked, and never from before it signed in. */
 export async function listMissed({ db, now }, user, session, since = 0) {
   const checkedAt = now();
-  const recent = alertsOf(db, user).where('at', '>=', Math.max(since - OVERLAP_MS, session.createdAt));
+  const recent = alertsOf(db, user).where(
+    'at',
+    '>=',
+    Math.max(since - OVERLAP_MS, session.createdAt),
+  );
   const page = await readPage(recent, 'alerts', 'at', { limit: MOST_MISSED }, presentTo(user));
   return { ...page, checkedAt };
 }
 
-export const forgetAlerts = (db, match) => db.deleteFrom('alerts').where((where) => where.and(match)).execute();
+export const forgetAlerts = (db, match) =>
+  db
+    .deleteFrom('alerts')
+    .where((where) => where.and(match))
+    .execute();

@@ -29,12 +29,16 @@ async function attend(socket, { token, refresh }, { bus, log }, identify) {
     else if (message.type === 'push' || refresh) send(message);
   };
   // Checked again whenever a sign-out could have gone unheard. The client catches up on each "ready".
-  const confirm = () => identify(token).then((topics) => (topics ? send({ type: 'ready' }) : turnAway()), fail);
+  const confirm = () =>
+    identify(token).then((topics) => (topics ? send({ type: 'ready' }) : turnAway()), fail);
 
   const topics = await identify(token).catch(fail);
   if (socket.readyState !== socket.OPEN) return;
   if (!topics) return turnAway();
-  const subscriptions = [...topics.map((topic) => bus.subscribe(topic, relay)), bus.subscribe(GAP_TOPIC, confirm)];
+  const subscriptions = [
+    ...topics.map((topic) => bus.subscribe(topic, relay)),
+    bus.subscribe(GAP_TOPIC, confirm),
+  ];
   socket.on('close', () => subscriptions.forEach((unsubscribe) => unsubscribe()));
   // Browsers hide protocol pings from scripts, so they send their own.
   socket.on('message', () => send({ type: 'pong' }));

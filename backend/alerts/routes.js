@@ -22,7 +22,11 @@ const alertShape = z.object({
 export function alertRoutes(app, services) {
   const route = routesOf(app);
 
-  route('GET /api/alerts/v1', { summary: 'Your alerts', query: pageQuery, returns: listOf(alertShape) }, ({ user, query }) => listAlerts(services.db, user, query));
+  route(
+    'GET /api/alerts/v1',
+    { summary: 'Your alerts', query: pageQuery, returns: listOf(alertShape) },
+    ({ user, query }) => listAlerts(services.db, user, query),
+  );
 
   route(
     'GET /api/alerts/v1/missed',
@@ -48,7 +52,10 @@ export function alertRoutes(app, services) {
 
   route(
     'GET /api/alerts/v1/email',
-    { summary: 'Whether e-mail alerts reach you', returns: z.object({ state: z.enum(MAIL_STATES) }) },
+    {
+      summary: 'Whether e-mail alerts reach you',
+      returns: z.object({ state: z.enum(MAIL_STATES) }),
+    },
     async ({ user }) => ({ state: await mailState(services, user) }),
   );
 
@@ -57,7 +64,11 @@ export function alertRoutes(app, services) {
     {
       summary: 'Send a test alert to you and the active caretaker',
       body: byPetId,
-      returns: z.object({ email: z.boolean(), caretaker: z.boolean(), caretakerEmail: z.boolean() }),
+      returns: z.object({
+        email: z.boolean(),
+        caretaker: z.boolean(),
+        caretakerEmail: z.boolean(),
+      }),
     },
     ({ user, body }) => sendTestAlert(services, user.id, body.petId),
   );

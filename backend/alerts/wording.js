@@ -36,5 +36,9 @@ export function wordMail(publicUrl, recipient, { title, body }, { at, place, pat
     `${words.open}: ${publicUrl}${link ? `/c/${link.token}` : path}`,
   ];
   const stop = `${words.stop}: ${publicUrl}${link ? `/care-mail/stop/${link.stopToken}` : '/settings'}`;
-  return { subject: title, text: lines.join('\n'), footer: event === 'test' ? stop : `${caution}\n${stop}` };
+  return {
+    subject: title,
+    text: lines.join('\n'),
+    footer: event === 'test' ? stop : `${caution}\n${stop}`,
+  };
 }

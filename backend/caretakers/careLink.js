@@ -2,17 +2,22 @@ import { signalChange } from '../core/bus.js';
 import { rowById, updateRow } from '../core/database/rows.js';
 import { phaseOf, startOfDayIn } from '../core/days.js';
 import { found } from '../core/errors.js';
-import { publicViewOf } from '../finder/publicView.js';
+import { contactLinks, publicViewOf } from '../finder/publicView.js';
 import { reportSlippedFromCare } from '../lost/lostAlerts.js';
 import { householdOf } from '../pets/household.js';
 import { replyToFinder } from '../scans/replies.js';
 import { scansOf } from '../scans/scans.js';
 
 const MOST_EVENTS_SHOWN = 30;
+const MOST_MISSED_SHOWN = 3;
 
 /** A link with the `duties` that have not ended, or null when it has none left. */
 export async function findCareLink({ db, now }, token) {
-  const link = await db.selectFrom('careLinks').selectAll().where('token', '=', token).executeTakeFirst();
+  const link = await db
+    .selectFrom('careLinks')
+    .selectAll()
+    .where('token', '=', token)
+    .executeTakeFirst();
   if (!link) return null;
   const all = await db
     .selectFrom('caretakers')
@@ -23,12 +28,17 @@ export async function findCareLink({ db, now }, token) {
     .orderBy('pets.createdAt')
     .execute();
   const duties = all
-    .map((duty) => ({ ...duty, phase: phaseOf(duty, now()), startsAt: startOfDayIn(duty.startsOn, duty.timeZone) }))
+    .map((duty) => ({
+      ...duty,
+      phase: phaseOf(duty, now()),
+      startsAt: startOfDayIn(duty.startsOn, duty.timeZone),
+    }))
     .filter((duty) => duty.phase !== 'after');
   return duties.length ? { ...link, ownerId: duties[0].ownerId, duties } : null;
 }
 
-export const liveCareLink = async (services, token) => found(await findCareLink(services, token), 'link');
+export const liveCareLink = async (services, token) =>
+  found(await findCareLink(services, token), 'link');
 
 /** The topics that a caretaker's open page hears. */
 export async function careTopics(services, token) {
@@ -40,7 +50,10 @@ export async function careTopics(services, token) {
 export async function noteOpening(services, link, language) {
   if (link.openedAt && link.language === language) return;
   await services.transact(async (inside) => {
-    await updateRow(inside.db, 'careLinks', link.id, { openedAt: link.openedAt ?? inside.now(), language });
+    await updateRow(inside.db, 'careLinks', link.id, {
+      openedAt: link.openedAt ?? inside.now(),
+      language,
+    });
     signalChange(inside, [{ id: link.ownerId }]);
   });
 }
@@ -62,17 +75,47 @@ async function eventsSince(services, petId, since) {
 }
 
 /** What the caretaker may see of one pet: before the period, only the pet and the dates. */
-export async function describeDuty(services, { petId, phase, startsOn, endsOn, timeZone, startsAt }) {
+export async function describeDuty(
+  services,
+  { petId, phase, startsOn, endsOn, timeZone, startsAt },
+  words,
+) {
   const household = await householdOf(services, petId);
-  const { pet, medical } = await publicViewOf(services.db, household);
+  const { pet, medical } = await publicViewOf(services.db, household, words);
   const { name, species, breed, photoUrl } = pet;
-  const always = { petId, phase, startsOn, endsOn, timeZone, pet: { name, species, breed, photoUrl } };
+  const always = {
+    petId,
+    phase,
+    startsOn,
+    endsOn,
+    timeZone,
+    pet: { name, species, breed, photoUrl },
+  };
   if (phase !== 'during') return always;
   const { phone, whatsapp } = household.owner;
-  return { ...always, pet, medical, owner: { phone, whatsapp }, events: await eventsSince(services, petId, startsAt) };
+  return {
+    ...always,
+    pet,
+    medical,
+    owner: contactLinks(phone, whatsapp, ''),
+    events: await eventsSince(services, petId, startsAt),
+  };
 }
 
-const activeDuty = (link, petId) => link.duties.find((duty) => duty.petId === petId && duty.phase === 'during');
+/** The newest alerts of the periods under way, from which an open page shows those that it missed. */
+export async function recentAlerts({ db }, link) {
+  const alerts = await db
+    .selectFrom('alerts')
+    .select(['id', 'version', 'title', 'body', 'petId', 'at'])
+    .where('recipientId', '=', link.id)
+    .orderBy('at', 'desc')
+    .limit(MOST_MISSED_SHOWN)
+    .execute();
+  return alerts.filter(({ petId, at }) => at >= activeDuty(link, petId)?.startsAt);
+}
+
+const activeDuty = (link, petId) =>
+  link.duties.find((duty) => duty.petId === petId && duty.phase === 'during');
 
 export async function replyAsCaretaker(services, link, scanId, reply) {
   const scan = await rowById(services.db, 'scans', scanId);

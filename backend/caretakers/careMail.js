@@ -13,7 +13,12 @@ export const askToConfirm = (services, link, address, language) =>
     await spend(inside, 'linksPerSender', link.ownerId);
     await spend(inside, 'linksPerMailbox', `care ${address}`);
     await updateRow(inside.db, 'careLinks', link.id, { pendingEmail: address });
-    const token = await issueLink(inside, 'careConfirm', link.ownerId, `${link.id} ${digest(address)}`);
+    const token = await issueLink(
+      inside,
+      'careConfirm',
+      link.ownerId,
+      `${link.id} ${digest(address)}`,
+    );
     const words = languages[language].care;
     const text = `${words.confirmLead}\n\n${inside.settings.publicUrl}/care-mail/confirm/${token}`;
     await queueMail(inside, [{ recipientId: link.id, address, subject: words.confirmTitle, text }]);
@@ -23,7 +28,10 @@ export const confirmCareMail = (services, token) =>
   services.transact(async (inside) => {
     const { userId, subject } = await spendLink(inside, 'careConfirm', token);
     const [linkId, addressDigest] = subject.split(' ');
-    const link = await updateRow(inside.db, 'careLinks', linkId, { email: ({ ref }) => ref('pendingEmail'), pendingEmail: null });
+    const link = await updateRow(inside.db, 'careLinks', linkId, {
+      email: ({ ref }) => ref('pendingEmail'),
+      pendingEmail: null,
+    });
     found(link?.email && digest(link.email) === addressDigest, 'link');
     await cancelMail(inside.db, { recipientId: linkId });
     signalChange(inside, [link, { id: userId }]);

@@ -8,9 +8,11 @@ import { cancelMail, isMailFailing } from '../core/mail/queue.js';
 import { newId, newSecret } from '../core/secrets.js';
 import { lockOwnedPet, ownedPet } from '../pets/access.js';
 
-const caretakerOf = (db, petId) => db.selectFrom('caretakers').selectAll().where('petId', '=', petId).executeTakeFirst();
+const caretakerOf = (db, petId) =>
+  db.selectFrom('caretakers').selectAll().where('petId', '=', petId).executeTakeFirst();
 
-const caretakersOn = (db, linkId) => db.selectFrom('caretakers').selectAll().where('linkId', '=', linkId).execute();
+const caretakersOn = (db, linkId) =>
+  db.selectFrom('caretakers').selectAll().where('linkId', '=', linkId).execute();
 
 async function newLinkId(db) {
   const link = { id: newId(), token: newSecret(), stopToken: newSecret(), pushToken: newSecret() };
@@ -20,7 +22,11 @@ async function newLinkId(db) {
 /** Takes a pet out of its caretaker's care. A link left with no pets dies, with its socket and mail. */
 export async function endCare(inside, petId) {
   const { db } = inside;
-  const ended = await db.deleteFrom('caretakers').where('petId', '=', petId).returning('linkId').executeTakeFirst();
+  const ended = await db
+    .deleteFrom('caretakers')
+    .where('petId', '=', petId)
+    .returning('linkId')
+    .executeTakeFirst();
   if (!ended) return;
   const recipientId = ended.linkId;
   await forgetAlerts(db, { recipientId, petId });
@@ -37,13 +43,18 @@ async function putInCare(inside, caretaker) {
   const { db, now } = inside;
   const { petId, linkId } = caretaker;
   if ((await caretakerOf(db, petId))?.linkId !== linkId) await endCare(inside, petId);
-  await db.insertInto('caretakers').values(caretaker).onConflict((clash) => clash.column('petId').doUpdateSet(caretaker)).execute();
+  await db
+    .insertInto('caretakers')
+    .values(caretaker)
+    .onConflict((clash) => clash.column('petId').doUpdateSet(caretaker))
+    .execute();
   if (phaseOf(caretaker, now()) !== 'during') await cancelMail(db, { recipientId: linkId, petId });
   signalChange(inside, [{ id: linkId }]);
 }
 
 async function linkState({ db, settings }, link) {
-  if (link.email && settings.smtpUrl) return (await isMailFailing(db, link.id)) ? 'email_failing' : 'email_on';
+  if (link.email && settings.smtpUrl)
+    return (await isMailFailing(db, link.id)) ? 'email_failing' : 'email_on';
   return link.openedAt ? 'opened' : 'not_opened';
 }
 
@@ -51,7 +62,8 @@ async function describeCare(services, petId) {
   const { db, now, settings } = services;
   const caretaker = found(await caretakerOf(db, petId), 'caretaker');
   const link = await rowById(db, 'careLinks', caretaker.linkId);
-  const hasSameCover = (other) => ['name', 'startsOn', 'endsOn', 'timeZone'].every((key) => other[key] === caretaker[key]);
+  const hasSameCover = (other) =>
+    ['name', 'startsOn', 'endsOn', 'timeZone'].every((key) => other[key] === caretaker[key]);
   const phase = phaseOf(caretaker, now());
   return {
     ...caretaker,
@@ -85,7 +97,13 @@ export const saveCaretaker = (services, owner, petId, input) =>
     const { number: phone, problem } = readPhone(input.phone, owner.country);
     if (problem) throw invalid('phone', problem);
     const linkId = before?.phone === phone ? before.linkId : await newLinkId(inside.db);
-    await putInCare(inside, { ...input, petId, linkId, phone, timeZone: input.timeZone ?? owner.timeZone });
+    await putInCare(inside, {
+      ...input,
+      petId,
+      linkId,
+      phone,
+      timeZone: input.timeZone ?? owner.timeZone,
+    });
     return describeCare(inside, petId);
   });
 
@@ -95,7 +113,11 @@ export const clearCaretaker = (services, ownerId, petId) =>
 export const applyToOtherPets = (services, ownerId, petId) =>
   changingCare(services, ownerId, petId, async (inside, caretaker) => {
     found(caretaker, 'caretaker');
-    const pets = await inside.db.selectFrom('pets').select('id').where('ownerId', '=', ownerId).execute();
+    const pets = await inside.db
+      .selectFrom('pets')
+      .select('id')
+      .where('ownerId', '=', ownerId)
+      .execute();
     for (const pet of pets) await putInCare(inside, { ...caretaker, petId: pet.id });
     return describeCare(inside, petId);
   });

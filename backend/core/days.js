@@ -34,8 +34,9 @@ export const spellMoment = zonedFormat({
   timeZoneName: 'short',
 });
 
-export const spellDay = (day, locale) =>
-  new Date(day).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
+const longDay = zonedFormat({ dateStyle: 'long' });
+
+export const spellDay = (day, locale) => longDay(Date.parse(day), 'UTC', locale);
 
 const midnights = new LRUCache({
   max: 10_000,

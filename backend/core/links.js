@@ -20,7 +20,8 @@ async function liveLink(query, now, purpose, token) {
     .where('purpose', '=', purpose)
     .where('expiresAt', '>', now())
     .executeTakeFirst();
-  if (!link) throw new Refusal(404, 'This link has expired or was already used. Ask for a new one.');
+  if (!link)
+    throw new Refusal(404, 'This link has expired or was already used. Ask for a new one.');
   return link;
 }
 

@@ -19,13 +19,22 @@ const environment = z.object({
     .default(3000),
   PUBLIC_URL: url(/^https?$/, 'must be an address such as https://pets.example.org')
     .transform((value) => new URL(value))
-    .refine(({ href, origin }) => href === `${origin}/`, 'must have nothing after the host and port')
+    .refine(
+      ({ href, origin }) => href === `${origin}/`,
+      'must have nothing after the host and port',
+    )
     .transform(({ origin }) => origin)
     .optional(),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: url(/^postgres(ql)?$/, 'must look like postgres://user:password@host/database').optional(),
+  DATABASE_URL: url(
+    /^postgres(ql)?$/,
+    'must look like postgres://user:password@host/database',
+  ).optional(),
   SMTP_URL: url(/^smtps?$/, 'must look like smtps://user:password@host:465').optional(),
-  MAIL_FROM: z.string().regex(/^[^@\r\n]+@[^@\s]+$/, 'must be an e-mail address').optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^[^@\r\n]+@[^@\s]+$/, 'must be an e-mail address')
+    .optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))

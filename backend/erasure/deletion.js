@@ -11,12 +11,19 @@ import { retireTagsOf } from '../tags/tags.js';
 // Medical entries, scans, sightings, alerts and walks go with the pet through their foreign keys.
 async function erasePet(inside, pet) {
   const { db } = inside;
-  const labels = await db.selectFrom('medicalEntries').select('photoId').where('petId', '=', pet.id).execute();
+  const labels = await db
+    .selectFrom('medicalEntries')
+    .select('photoId')
+    .where('petId', '=', pet.id)
+    .execute();
   await retireTagsOf(db, pet.id);
   await endCare(inside, pet.id);
   await cancelMail(db, { recipientId: pet.ownerId, petId: pet.id });
   await db.deleteFrom('pets').where('id', '=', pet.id).execute();
-  await dropUnusedPhotos(db, [pet, ...labels].map((row) => row.photoId));
+  await dropUnusedPhotos(
+    db,
+    [pet, ...labels].map((row) => row.photoId),
+  );
 }
 
 export const deletePet = (services, ownerId, petId) =>
@@ -27,7 +34,9 @@ export async function deleteAccount(services, user, password, address) {
   await checkPassword(services, { user, email: user.email, password, address }, refusal);
   await services.transact(async (inside) => {
     const { db, engine } = inside;
-    const pets = await engine.locked(db.selectFrom('pets').selectAll().where('ownerId', '=', user.id)).execute();
+    const pets = await engine
+      .locked(db.selectFrom('pets').selectAll().where('ownerId', '=', user.id))
+      .execute();
     for (const pet of pets) await erasePet(inside, pet);
     await forgetAlerts(db, { recipientId: user.id });
     await cancelMail(db, { recipientId: user.id });

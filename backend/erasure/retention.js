@@ -28,14 +28,22 @@ export async function eraseExpired(services, signal) {
     while (!signal?.aborted) {
       const rows = await query.limit(CHUNK).execute();
       if (!rows.length) return;
-      await services.transact((inside) => erase(inside, rows.map((row) => row.id), rows));
+      await services.transact((inside) =>
+        erase(
+          inside,
+          rows.map((row) => row.id),
+          rows,
+        ),
+      );
       await sleep(5);
     }
   }
 
   const deleteBefore = (table, timeColumn, cutoff, key = 'id') =>
-    inChunks(db.selectFrom(table).select(`${key} as id`).where(timeColumn, '<', cutoff), (inside, ids) =>
-      inside.db.deleteFrom(table).where(key, 'in', ids).where(timeColumn, '<', cutoff).execute(),
+    inChunks(
+      db.selectFrom(table).select(`${key} as id`).where(timeColumn, '<', cutoff),
+      (inside, ids) =>
+        inside.db.deleteFrom(table).where(key, 'in', ids).where(timeColumn, '<', cutoff).execute(),
     );
 
   const oldAndSafe = (table, timeColumn) =>
@@ -48,19 +56,35 @@ export async function eraseExpired(services, signal) {
 
   // An alert's body repeats the finder's note and number.
   const blankAlerts = (inside, ids) =>
-    inside.db.updateTable('alerts').set({ body: 'The details were erased after 90 days.' }).where('id', 'in', ids).execute();
+    inside.db
+      .updateTable('alerts')
+      .set({ body: 'The details were erased after 90 days.' })
+      .where('id', 'in', ids)
+      .execute();
 
   await inChunks(oldAndSafe('scans', 'personalSince'), async (inside, ids) => {
     await inside.db.updateTable('scans').set(NO_DETAILS).where('id', 'in', ids).execute();
     await blankAlerts(inside, ids);
   });
-  await inChunks(oldAndSafe('sightings', 'at').select('alertId'), async (inside, ids, sightings) => {
-    await inside.db.deleteFrom('sightings').where('id', 'in', ids).execute();
-    await blankAlerts(inside, sightings.map((sighting) => sighting.alertId));
-  });
-  await inChunks(db.selectFrom('sessions').selectAll().where('seenAt', '<=', now - SESSION_IDLE_MS), async (inside, ids, sessions) => {
-    for (const { id, userId } of sessions) await endSessions(inside, userId, id);
-  });
+  await inChunks(
+    oldAndSafe('sightings', 'at').select('alertId'),
+    async (inside, ids, sightings) => {
+      await inside.db.deleteFrom('sightings').where('id', 'in', ids).execute();
+      await blankAlerts(
+        inside,
+        sightings.map((sighting) => sighting.alertId),
+      );
+    },
+  );
+  await inChunks(
+    db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('seenAt', '<=', now - SESSION_IDLE_MS),
+    async (inside, ids, sessions) => {
+      for (const { id, userId } of sessions) await endSessions(inside, userId, id);
+    },
+  );
   await deleteBefore('photos', 'unusedSince', now - UNUSED_PHOTO_MS);
   await deleteBefore('links', 'expiresAt', now);
   await deleteBefore('mail', 'expiresAt', now);

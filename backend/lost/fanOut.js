@@ -21,7 +21,10 @@ const alertColumns = ({ id, kind, city, sentAt }, pet) => ({
 function storeFor(db, people, alert, pet) {
   const columns = alertColumns(alert, pet);
   const audience = people
-    .select(({ val }) => ['users.id', ...Object.entries(columns).map(([name, value]) => val(value).as(name))])
+    .select(({ val }) => [
+      'users.id',
+      ...Object.entries(columns).map(([name, value]) => val(value).as(name)),
+    ])
     .where('users.id', '<>', pet.ownerId)
     .where('users.id', '<>', alert.reporterId ?? pet.ownerId)
     .$if(alert.kind === 'slipped', (everyone) => everyone.where('role', 'in', HELPER_ROLES));
@@ -41,12 +44,17 @@ async function storeChunk(inside, alertId) {
   const alert = await lockRow(inside, 'lostAlerts', alertId);
   if (!alert?.sendingAfter) return null;
   const pet = await rowById(db, 'pets', alert.petId);
-  const remaining = db.selectFrom('users').where('cityKey', '=', alert.cityKey).where('users.id', '>', alert.sendingAfter);
+  const remaining = db
+    .selectFrom('users')
+    .where('cityKey', '=', alert.cityKey)
+    .where('users.id', '>', alert.sendingAfter);
   const people = await remaining.select(['id', 'pushToken']).orderBy('id').limit(CHUNK).execute();
   const lastId = people.at(-1)?.id ?? alert.sendingAfter;
   const stored = await storeFor(db, remaining.where('users.id', '<=', lastId), alert, pet);
   const alerted = new Set(stored.map((row) => row.recipientId));
-  const tokens = people.filter(({ id, pushToken }) => pushToken && alerted.has(id)).map(({ pushToken }) => pushToken);
+  const tokens = people
+    .filter(({ id, pushToken }) => pushToken && alerted.has(id))
+    .map(({ pushToken }) => pushToken);
   await updateRow(db, 'lostAlerts', alertId, {
     sendingAfter: people.length === CHUNK ? lastId : null,
     reachedCount: alert.reachedCount + tokens.length,
@@ -59,10 +67,14 @@ async function sendChunks(services, alertId, signal) {
     const chunk = await services.transact((inside) => storeChunk(inside, alertId));
     if (!chunk) return;
     const data = pushData(chunk.columns);
-    const answers = await Promise.all(chunk.tokens.map((token) => sendPush(services, token, chunk.columns, data)));
+    const answers = await Promise.all(
+      chunk.tokens.map((token) => sendPush(services, token, chunk.columns, data)),
+    );
     const rejected = answers.filter((accepted) => !accepted).length;
     if (rejected) {
-      await updateRow(services.db, 'lostAlerts', alertId, { reachedCount: (count) => count('reachedCount', '-', rejected) });
+      await updateRow(services.db, 'lostAlerts', alertId, {
+        reachedCount: (count) => count('reachedCount', '-', rejected),
+      });
     }
     await nextTurn();
   }
@@ -80,7 +92,11 @@ export async function finishSending(services, alertId, signal) {
 
 /** Picks up alerts that a stopped process left half sent. */
 export async function resumeSending(services, signal) {
-  const unfinished = await services.db.selectFrom('lostAlerts').select('id').where('sendingAfter', 'is not', null).execute();
+  const unfinished = await services.db
+    .selectFrom('lostAlerts')
+    .select('id')
+    .where('sendingAfter', 'is not', null)
+    .execute();
   for (const { id } of unfinished) await finishSending(services, id, signal);
 }
 
@@ -92,7 +108,11 @@ export async function matchCityAlerts(db, user) {
     .select('lostAlerts.id')
     .where('cityKey', '<>', user.cityKey)
     .where('ownerId', '<>', user.id);
-  await db.deleteFrom('alerts').where('recipientId', '=', user.id).where('id', 'in', elsewhere).execute();
+  await db
+    .deleteFrom('alerts')
+    .where('recipientId', '=', user.id)
+    .where('id', 'in', elsewhere)
+    .execute();
   if (!user.cityKey) return;
   const person = db.selectFrom('users').where('users.id', '=', user.id);
   for (const alert of await open.selectAll().where('cityKey', '=', user.cityKey).execute()) {

@@ -14,7 +14,10 @@ import { finishSending } from './fanOut.js';
 
 export function refuseIfSuspended(user) {
   if (user.suspended) {
-    throw new Refusal(403, 'This account is suspended from sending alerts and sightings. Its tags still work.');
+    throw new Refusal(
+      403,
+      'This account is suspended from sending alerts and sightings. Its tags still work.',
+    );
   }
 }
 
@@ -22,12 +25,23 @@ export function refuseIfSuspended(user) {
 async function openAlert(inside, pet, { kind, city, reporterId }) {
   const { db, now } = inside;
   const key = cityKey(city);
-  const current = await db.selectFrom('lostAlerts').selectAll().where('petId', '=', pet.id).where('closedAt', 'is', null).where('cityKey', '=', key).executeTakeFirst();
-  if (current && (current.kind === 'lost' || kind === 'slipped')) return { alert: current, isNew: false };
+  const current = await db
+    .selectFrom('lostAlerts')
+    .selectAll()
+    .where('petId', '=', pet.id)
+    .where('closedAt', 'is', null)
+    .where('cityKey', '=', key)
+    .executeTakeFirst();
+  if (current && (current.kind === 'lost' || kind === 'slipped'))
+    return { alert: current, isNew: false };
 
   if (key) await spend(inside, 'lostAlerts', reporterId ?? pet.ownerId);
   const sentAt = now();
-  await updateRow(db, 'pets', pet.id, { status: 'lost', lostAt: pet.lostAt ?? sentAt, lostCity: city || pet.lostCity });
+  await updateRow(db, 'pets', pet.id, {
+    status: 'lost',
+    lostAt: pet.lostAt ?? sentAt,
+    lostCity: city || pet.lostCity,
+  });
   const sending = { kind, city, reporterId, sentAt, sendingAfter: key ? BEFORE_EVERYONE : null };
   const alert = current
     ? await updateRow(db, 'lostAlerts', current.id, sending)
@@ -56,7 +70,9 @@ async function openSlipped(inside, pet, city, reporterId) {
   if (isNew) {
     const { guardians } = await householdOf(inside, pet.id);
     const news = { event: 'slipped', pet, at: alert.sentAt, path: `/pets/${pet.id}` };
-    await announce(inside, [{ id: alert.id, kind: 'slipped', recipients: guardians, news, urgent: true }]);
+    await announce(inside, [
+      { id: alert.id, kind: 'slipped', recipients: guardians, news, urgent: true },
+    ]);
   }
   return alert;
 }
@@ -77,7 +93,10 @@ export const reportSlippedFromCare = (services, petId) =>
   });
 
 const closing = ({ db, now }, outcome) =>
-  db.updateTable('lostAlerts').set({ closedAt: now(), outcome, sendingAfter: null }).where('closedAt', 'is', null);
+  db
+    .updateTable('lostAlerts')
+    .set({ closedAt: now(), outcome, sendingAfter: null })
+    .where('closedAt', 'is', null);
 
 export const markFound = (services, ownerId, petId) =>
   services.transact(async (inside) => {
@@ -89,7 +108,11 @@ export const markFound = (services, ownerId, petId) =>
 
 /** Everyone who may be looking at the live map. */
 export async function watchersOf({ db }, { pet, guardians }) {
-  const walkers = await db.selectFrom('trusts').select('walkerId as id').where('petId', '=', pet.id).execute();
+  const walkers = await db
+    .selectFrom('trusts')
+    .select('walkerId as id')
+    .where('petId', '=', pet.id)
+    .execute();
   return [...guardians, ...walkers];
 }
 
@@ -105,7 +128,11 @@ export async function readLostAlert(db, user, id) {
   const alert = found(await rowById(db, 'lostAlerts', id), 'alert');
   const pet = await rowById(db, 'pets', alert.petId);
   const canSeeRoute = await handlesPet(db, user.id, pet);
-  const received = db.selectFrom('alerts').select('id').where('id', '=', id).where('recipientId', '=', user.id);
+  const received = db
+    .selectFrom('alerts')
+    .select('id')
+    .where('id', '=', id)
+    .where('recipientId', '=', user.id);
   found(canSeeRoute || (await received.executeTakeFirst()), 'alert');
   return {
     ...alert,

@@ -18,7 +18,9 @@ async function refuseUnlessSearching(db, reporterId, pet) {
     .selectFrom('lostAlerts')
     .select('closedAt')
     .where('lostAlerts.petId', '=', pet.id)
-    .$if(!isHandler, (all) => all.innerJoin('alerts', 'alerts.id', 'lostAlerts.id').where('recipientId', '=', reporterId))
+    .$if(!isHandler, (all) =>
+      all.innerJoin('alerts', 'alerts.id', 'lostAlerts.id').where('recipientId', '=', reporterId),
+    )
     .execute();
   found(isHandler || alerts.length, 'pet');
   if (alerts.every((alert) => alert.closedAt)) {
@@ -35,7 +37,8 @@ export const reportSighting = (services, reporter, petId, { id, at, lat, lng, no
     if (earlier) return earlier;
     await refuseUnlessSearching(db, reporterId, pet);
     refuseIfSuspended(reporter);
-    if (at < pet.lostAt) throw invalid('at', `That sighting is from before ${pet.name} was reported lost.`);
+    if (at < pet.lostAt)
+      throw invalid('at', `That sighting is from before ${pet.name} was reported lost.`);
     await spend(inside, 'sightings', reporterId);
 
     const sighting = await insertRow(db, 'sightings', {
@@ -50,8 +53,23 @@ export const reportSighting = (services, reporter, petId, { id, at, lat, lng, no
     });
     await addPoints(inside, reporterId, SIGHTING_POINTS, 'sighting');
     const household = await householdOf(inside, petId);
-    const news = { event: 'sighting', pet, at: sighting.at, place: sighting, note, path: `/pets/${petId}/map` };
-    await announce(inside, [{ id: sighting.alertId, kind: 'sighting', recipients: household.guardians, news, urgent: true }]);
+    const news = {
+      event: 'sighting',
+      pet,
+      at: sighting.at,
+      place: sighting,
+      note,
+      path: `/pets/${petId}/map`,
+    };
+    await announce(inside, [
+      {
+        id: sighting.alertId,
+        kind: 'sighting',
+        recipients: household.guardians,
+        news,
+        urgent: true,
+      },
+    ]);
     signalChange(inside, await watchersOf(inside, household));
     return sighting;
   });
@@ -60,11 +78,17 @@ export const reportSighting = (services, reporter, petId, { id, at, lat, lng, no
 export async function readRoute({ db, now }, userId, petId) {
   const pet = await handledPet(db, userId, petId);
   if (pet.status !== 'lost') return found(pet.ownerId === userId && [], 'route');
-  const sinceLost = (table) => db.selectFrom(table).selectAll().where('petId', '=', petId).where('at', '>=', pet.lostAt);
+  const sinceLost = (table) =>
+    db.selectFrom(table).selectAll().where('petId', '=', petId).where('at', '>=', pet.lostAt);
   const scans = await sinceLost('scans').where('lat', 'is not', null).execute();
   const sightings = await sinceLost('sightings').execute();
   return [
     ...scans.map((scan) => ({ ...presentScan(scan, now()), kind: 'scan', order: scan.id })),
-    ...sightings.map((seen) => ({ ...seen, kind: 'sighting', accuracyM: null, order: seen.alertId })),
+    ...sightings.map((seen) => ({
+      ...seen,
+      kind: 'sighting',
+      accuracyM: null,
+      order: seen.alertId,
+    })),
   ].sort((a, b) => a.at - b.at || (a.order < b.order ? -1 : 1));
 }

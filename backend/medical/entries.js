@@ -9,7 +9,11 @@ const present = (entry) => ({ ...entry, labelPhotoUrl: photoUrlOf(entry.photoId)
 
 async function lockOwnedEntry({ db, engine }, ownerId, id) {
   const ownedPets = db.selectFrom('pets').select('id').where('ownerId', '=', ownerId);
-  const entry = db.selectFrom('medicalEntries').selectAll().where('id', '=', id).where('petId', 'in', ownedPets);
+  const entry = db
+    .selectFrom('medicalEntries')
+    .selectAll()
+    .where('id', '=', id)
+    .where('petId', 'in', ownedPets);
   return found(await engine.locked(entry).executeTakeFirst(), 'medical entry');
 }
 

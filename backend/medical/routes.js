@@ -16,15 +16,29 @@ export function medicalRoutes(app, services) {
 
   route(
     'POST /api/medical/v1',
-    { summary: 'Add a medical entry', body: medicalInput.extend({ id: field.id.optional(), petId: field.id }), status: 201, returns: entryShape },
+    {
+      summary: 'Add a medical entry',
+      body: medicalInput.extend({ id: field.id.optional(), petId: field.id }),
+      status: 201,
+      returns: entryShape,
+    },
     ({ user, body }) => addEntry(services, user.id, body),
   );
 
   route(
     'PATCH /api/medical/v1/:id',
-    { summary: 'Change a medical entry', params: byId, body: medicalInput.partial(), returns: entryShape },
+    {
+      summary: 'Change a medical entry',
+      params: byId,
+      body: medicalInput.partial(),
+      returns: entryShape,
+    },
     ({ user, params, body }) => changeEntry(services, user.id, params.id, body),
   );
 
-  route('DELETE /api/medical/v1/:id', { summary: 'Delete a medical entry', params: byId }, ({ user, params }) => removeEntry(services, user.id, params.id));
+  route(
+    'DELETE /api/medical/v1/:id',
+    { summary: 'Delete a medical entry', params: byId },
+    ({ user, params }) => removeEntry(services, user.id, params.id),
+  );
 }

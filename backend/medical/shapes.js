@@ -10,4 +10,8 @@ export const publicEntryShape = z.object({
   labelPhotoUrl: maybeText,
 });
 
-export const entryShape = publicEntryShape.extend({ id: z.string(), petId: z.string(), publicVisible: flag });
+export const entryShape = publicEntryShape.extend({
+  id: z.string(),
+  petId: z.string(),
+  publicVisible: flag,
+});

@@ -25,9 +25,11 @@ export async function handlesPet(db, userId, pet) {
   return Boolean(trust);
 }
 
-const ifHandled = async (db, userId, pet) => found(pet && (await handlesPet(db, userId, pet)) && pet, 'pet');
+const ifHandled = async (db, userId, pet) =>
+  found(pet && (await handlesPet(db, userId, pet)) && pet, 'pet');
 
-export const handledPet = async (db, userId, petId) => ifHandled(db, userId, await rowById(db, 'pets', petId));
+export const handledPet = async (db, userId, petId) =>
+  ifHandled(db, userId, await rowById(db, 'pets', petId));
 
 export const lockHandledPet = async (inside, userId, petId) =>
   ifHandled(inside.db, userId, await lockRow(inside, 'pets', petId));

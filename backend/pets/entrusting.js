@@ -7,19 +7,33 @@ import { lockOwnedPet, ownedPet } from './access.js';
 import { withLostAlerts } from './overview.js';
 
 async function walkerByEmail(db, email) {
-  const walker = await db.selectFrom('users').select(['id', 'email', 'role']).where('email', '=', email).where('role', 'in', HELPER_ROLES).executeTakeFirst();
+  const walker = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'role'])
+    .where('email', '=', email)
+    .where('role', 'in', HELPER_ROLES)
+    .executeTakeFirst();
   if (walker) return walker;
-  throw invalid('email', 'No walker or partner has that address. They can ask for the role in Settings.');
+  throw invalid(
+    'email',
+    'No walker or partner has that address. They can ask for the role in Settings.',
+  );
 }
 
 export async function entrustPet(services, ownerId, petId, email) {
   await ownedPet(services.db, ownerId, petId);
-  const walker = await limitFailures(services, { walkerLookups: ownerId }, () => walkerByEmail(services.db, email));
+  const walker = await limitFailures(services, { walkerLookups: ownerId }, () =>
+    walkerByEmail(services.db, email),
+  );
   if (walker.id === ownerId) throw invalid('email', 'That is your own address.');
   await services.transact(async (inside) => {
     const { db, now } = inside;
     await lockOwnedPet(inside, ownerId, petId);
-    await db.insertInto('trusts').values({ petId, walkerId: walker.id, createdAt: now() }).onConflict((clash) => clash.doNothing()).execute();
+    await db
+      .insertInto('trusts')
+      .values({ petId, walkerId: walker.id, createdAt: now() })
+      .onConflict((clash) => clash.doNothing())
+      .execute();
     if ((await countRows(db, 'trusts', 'petId', petId)) > CAPS.walkersPerPet) {
       throw conflict(`A pet can have at most ${CAPS.walkersPerPet} walkers.`);
     }
@@ -31,7 +45,11 @@ export async function entrustPet(services, ownerId, petId, email) {
 export const withdrawTrust = (services, ownerId, petId, walkerId) =>
   services.transact(async (inside) => {
     await lockOwnedPet(inside, ownerId, petId);
-    await inside.db.deleteFrom('trusts').where('petId', '=', petId).where('walkerId', '=', walkerId).execute();
+    await inside.db
+      .deleteFrom('trusts')
+      .where('petId', '=', petId)
+      .where('walkerId', '=', walkerId)
+      .execute();
     signalChange(inside, [{ id: walkerId }]);
   });
 
@@ -51,7 +69,11 @@ export async function listWalkers(db, ownerId, petId) {
 }
 
 export async function listEntrustedPets(db, walkerId, page) {
-  const entrusted = db.selectFrom('trusts').innerJoin('pets', 'pets.id', 'petId').selectAll('pets').where('walkerId', '=', walkerId);
+  const entrusted = db
+    .selectFrom('trusts')
+    .innerJoin('pets', 'pets.id', 'petId')
+    .selectAll('pets')
+    .where('walkerId', '=', walkerId);
   const { items, next } = await readPage(entrusted, 'pets', 'createdAt', page);
   return { items: await withLostAlerts(db, items), next };
 }

@@ -57,6 +57,8 @@ export function toHousehold(row, at) {
 }
 
 export async function householdOf({ db, now }, petId) {
-  const row = await withHousehold(db.selectFrom('pets')).where('pets.id', '=', petId).executeTakeFirst();
+  const row = await withHousehold(db.selectFrom('pets'))
+    .where('pets.id', '=', petId)
+    .executeTakeFirst();
   return toHousehold(found(row, 'pet'), now());
 }

@@ -3,22 +3,48 @@ import { phaseOf } from '../core/days.js';
 import { photoUrlOf } from '../photos/photos.js';
 
 const ofPets = (db, table, pets) =>
-  db.selectFrom(table).selectAll().where('petId', 'in', pets.map((pet) => pet.id));
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where(
+      'petId',
+      'in',
+      pets.map((pet) => pet.id),
+    );
 
 function latestScans(db, pets) {
   const latestIds = db
     .selectFrom('pets')
     .select((pet) =>
-      pet.selectFrom('scans').select('scans.id').whereRef('petId', '=', 'pets.id').orderBy('at', 'desc').orderBy('scans.id', 'desc').limit(1).as('scanId'),
+      pet
+        .selectFrom('scans')
+        .select('scans.id')
+        .whereRef('petId', '=', 'pets.id')
+        .orderBy('at', 'desc')
+        .orderBy('scans.id', 'desc')
+        .limit(1)
+        .as('scanId'),
     )
-    .where('pets.id', 'in', pets.map((pet) => pet.id));
-  return db.selectFrom('scans').select(['id', 'petId', 'at', 'lat', 'lng']).where('id', 'in', latestIds).execute();
+    .where(
+      'pets.id',
+      'in',
+      pets.map((pet) => pet.id),
+    );
+  return db
+    .selectFrom('scans')
+    .select(['id', 'petId', 'at', 'lat', 'lng'])
+    .where('id', 'in', latestIds)
+    .execute();
 }
 
 /** Adds each pet's photo address and its newest open lost alert. */
 export async function withLostAlerts(db, pets) {
   if (!pets.length) return [];
-  const open = await ofPets(db, 'lostAlerts', pets).where('closedAt', 'is', null).orderBy('sentAt', 'desc').orderBy('id', 'desc').execute();
+  const open = await ofPets(db, 'lostAlerts', pets)
+    .where('closedAt', 'is', null)
+    .orderBy('sentAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
   return pets.map((pet) => ({
     ...pet,
     photoUrl: photoUrlOf(pet.photoId),
@@ -38,7 +64,9 @@ export async function withOverview({ db, now }, pets) {
       ...pet,
       message: pet.message ?? '',
       tags: tags.filter(isThisPets),
-      caretakerActive: caretakers.some((row) => isThisPets(row) && phaseOf(row, now()) === 'during'),
+      caretakerActive: caretakers.some(
+        (row) => isThisPets(row) && phaseOf(row, now()) === 'during',
+      ),
       latestScan: scans.find(isThisPets) ?? null,
     };
   });

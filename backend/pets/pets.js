@@ -15,7 +15,13 @@ export const addPet = (services, ownerId, { id, photoUrl, ...details }) =>
       throw conflict(`An account can have at most ${CAPS.petsPerAccount} pets.`);
     }
     const photoId = await claimPhoto(db, ownerId, photoUrl, 'photoUrl');
-    return insertRow(db, 'pets', { ...details, id: id ?? newId(), ownerId, photoId, createdAt: now() });
+    return insertRow(db, 'pets', {
+      ...details,
+      id: id ?? newId(),
+      ownerId,
+      photoId,
+      createdAt: now(),
+    });
   });
 
 export const changePet = (services, ownerId, petId, { photoUrl, ...details }) =>

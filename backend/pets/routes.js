@@ -16,15 +16,28 @@ export function petRoutes(app, services) {
   const { db } = services;
   const present = async (pet) => (await withOverview(services, [pet]))[0];
 
-  route('GET /api/pets/v1', { summary: 'Your pets', query: pageQuery, returns: listOf(petShape) }, ({ user, query }) => listPets(services, user.id, query));
+  route(
+    'GET /api/pets/v1',
+    { summary: 'Your pets', query: pageQuery, returns: listOf(petShape) },
+    ({ user, query }) => listPets(services, user.id, query),
+  );
 
   route(
     'POST /api/pets/v1',
-    { summary: 'Add a pet', body: petInput.extend({ id: field.id.optional() }), status: 201, returns: petShape },
+    {
+      summary: 'Add a pet',
+      body: petInput.extend({ id: field.id.optional() }),
+      status: 201,
+      returns: petShape,
+    },
     ({ user, body }) => addPet(services, user.id, body).then(present),
   );
 
-  route('GET /api/pets/v1/:id', { summary: 'One of your pets', params: byId, returns: petShape }, ({ user, params }) => ownedPet(db, user.id, params.id).then(present));
+  route(
+    'GET /api/pets/v1/:id',
+    { summary: 'One of your pets', params: byId, returns: petShape },
+    ({ user, params }) => ownedPet(db, user.id, params.id).then(present),
+  );
 
   route(
     'PATCH /api/pets/v1/:id',
@@ -46,7 +59,13 @@ export function petRoutes(app, services) {
 
   route(
     'POST /api/pets/v1/:id/walkers',
-    { summary: 'Entrust a pet to a walker or partner', params: byId, body: emailInput, status: 201, returns: walkerShape },
+    {
+      summary: 'Entrust a pet to a walker or partner',
+      params: byId,
+      body: emailInput,
+      status: 201,
+      returns: walkerShape,
+    },
     ({ user, params, body }) => entrustPet(services, user.id, params.id, body.email),
   );
 

@@ -42,5 +42,7 @@ export const petShape = entrustedPetShape.extend({
   showWhatsapp: flag,
   tags: z.array(tagShape),
   caretakerActive: z.boolean(),
-  latestScan: z.object({ id: z.string(), at: moment, lat: maybeNumber, lng: maybeNumber }).nullable(),
+  latestScan: z
+    .object({ id: z.string(), at: moment, lat: maybeNumber, lng: maybeNumber })
+    .nullable(),
 });

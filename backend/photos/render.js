@@ -38,7 +38,10 @@ async function render(sharp, source) {
   const large = await pixels().jpeg({ quality: 80, progressive: true }).toBuffer();
   let small;
   for (const quality of [74, 50, 30, 12]) {
-    small = await pixels().resize(SMALL_SIDE, SMALL_SIDE).jpeg({ quality, mozjpeg: true }).toBuffer();
+    small = await pixels()
+      .resize(SMALL_SIDE, SMALL_SIDE)
+      .jpeg({ quality, mozjpeg: true })
+      .toBuffer();
     if (small.length <= SMALL_BYTES) break;
   }
   return { small, large };
@@ -56,7 +59,10 @@ export async function renderSizes(file) {
       throw new Refusal(413, 'That photo is over 120 megapixels. Choose a smaller one.');
     }
     return await twoAtATime(async () =>
-      render(sharp, header.compression === 'hevc' ? await decodeHeic(file) : [file, { failOn: 'error' }]),
+      render(
+        sharp,
+        header.compression === 'hevc' ? await decodeHeic(file) : [file, { failOn: 'error' }],
+      ),
     );
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();

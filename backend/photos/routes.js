@@ -13,13 +13,11 @@ const tooLarge = () => new Refusal(413, 'That photo is over 25 MB. Choose a smal
 
 async function readUpload(request) {
   if (request.headers['content-length'] > MAX.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
-  try {
-    const part = await request.file();
-    if (part?.fieldname === 'photo') return await part.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
-  }
-  throw invalid('photo', 'Send the file as the multipart field "photo".');
+  const part = await request.file().catch(() => null);
+  const file = part?.fieldname === 'photo' && (await part.toBuffer().catch(() => null));
+  if (part?.file.truncated) throw tooLarge();
+  if (!file) throw invalid('photo', 'Send the file as the multipart field "photo".');
+  return file;
 }
 
 export async function photoRoutes(app, services) {
@@ -33,7 +31,9 @@ export async function photoRoutes(app, services) {
       status: 201,
       returns: z.object({ url: z.string() }),
     },
-    async (request) => ({ url: await storePhoto(services, request.user.id, await readUpload(request)) }),
+    async (request) => ({
+      url: await storePhoto(services, request.user.id, await readUpload(request)),
+    }),
   );
 
   app.get(
@@ -51,7 +51,12 @@ export async function photoRoutes(app, services) {
     },
     async (request, reply) => {
       const readViewerId = async () => (await request.identify())?.user.id;
-      const photo = await readPhoto(services.db, request.params.token, request.query.size, readViewerId);
+      const photo = await readPhoto(
+        services.db,
+        request.params.token,
+        request.query.size,
+        readViewerId,
+      );
       if (photo.isPortrait) reply.header('cache-control', 'private, max-age=604800, immutable');
       return reply.type('image/jpeg').send(photo.bytes);
     },

@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 import { CENTS_PER_POINT } from '../../common/points.js';
-import { earlierSend, insertRow, lockRow, readPage, rowById, updateRow } from '../core/database/rows.js';
+import {
+  earlierSend,
+  insertRow,
+  lockRow,
+  readPage,
+  rowById,
+  updateRow,
+} from '../core/database/rows.js';
 import { invalid, Refusal } from '../core/errors.js';
 import { newId } from '../core/secrets.js';
 
@@ -16,7 +23,11 @@ const isRedemptionOpen = async (db) => Boolean(await rowById(db, 'switchesOn', R
 
 export const setRedemption = (db, open) =>
   open
-    ? db.insertInto('switchesOn').values({ id: REDEMPTION }).onConflict((clash) => clash.doNothing()).execute()
+    ? db
+        .insertInto('switchesOn')
+        .values({ id: REDEMPTION })
+        .onConflict((clash) => clash.doNothing())
+        .execute()
     : db.deleteFrom('switchesOn').where('id', '=', REDEMPTION).execute();
 
 export async function readBalance(db, userId) {
@@ -25,7 +36,12 @@ export async function readBalance(db, userId) {
 }
 
 export const listEntries = (db, userId, page) =>
-  readPage(db.selectFrom('pointsEntries').selectAll().where('userId', '=', userId), 'pointsEntries', 'at', page);
+  readPage(
+    db.selectFrom('pointsEntries').selectAll().where('userId', '=', userId),
+    'pointsEntries',
+    'at',
+    page,
+  );
 
 export const convertPoints = (services, userId, { id, points }) =>
   services.transact(async (inside) => {
@@ -37,7 +53,9 @@ export const convertPoints = (services, userId, { id, points }) =>
         throw invalid('points', `You have only ${user.pointsBalance} points.`);
       }
       await addPoints(inside, userId, -points, 'conversion', id);
-      await updateRow(db, 'users', userId, { creditCents: user.creditCents + points * CENTS_PER_POINT });
+      await updateRow(db, 'users', userId, {
+        creditCents: user.creditCents + points * CENTS_PER_POINT,
+      });
     }
     return readBalance(db, userId);
   });

@@ -4,7 +4,11 @@ import { routesOf } from '../core/http/route.js';
 import { listOf, moment, pageQuery } from '../core/http/shapes.js';
 import { convertPoints, listEntries, readBalance } from './ledger.js';
 
-const balanceShape = z.object({ balance: z.int(), creditCents: z.int(), redemptionOpen: z.boolean() });
+const balanceShape = z.object({
+  balance: z.int(),
+  creditCents: z.int(),
+  redemptionOpen: z.boolean(),
+});
 
 const entryShape = z.object({
   id: z.string(),
@@ -20,7 +24,11 @@ export function pointsRoutes(app, services) {
 
   route(
     'GET /api/points/v1',
-    { summary: 'Balance, credit and ledger', query: pageQuery, returns: balanceShape.extend(listOf(entryShape).shape) },
+    {
+      summary: 'Balance, credit and ledger',
+      query: pageQuery,
+      returns: balanceShape.extend(listOf(entryShape).shape),
+    },
     async ({ user, query }) => ({
       ...(await readBalance(db, user.id)),
       ...(await listEntries(db, user.id, query)),

@@ -27,25 +27,39 @@ function judgeFix(scan, fix) {
   }
   // A sharper fix whose circle touches the last one's is the same place, seen better.
   const isSharper = fix.accuracyM !== null && fix.accuracyM < scan.accuracyM;
-  return isSharper && metresBetween(scan, fix) <= scan.accuracyM + fix.accuracyM ? 'corrected' : 'moved';
+  return isSharper && metresBetween(scan, fix) <= scan.accuracyM + fix.accuracyM
+    ? 'corrected'
+    : 'moved';
 }
 
 /** Completes the scan with a location. A first one or a real move notifies; a better fix only moves the pin. */
 export const shareLocation = (services, scanKey, { lat, lng, accuracyM }) =>
   withScan(services, scanKey, async (inside, before, household) => {
-    const fix = { lat, lng, accuracyM: typeof accuracyM === 'number' ? Math.round(accuracyM) : null };
+    const fix = {
+      lat,
+      lng,
+      accuracyM: typeof accuracyM === 'number' ? Math.round(accuracyM) : null,
+    };
     const verdict = judgeFix(before, fix);
     const notifies = verdict === 'first' || verdict === 'moved';
     const scan = await updateRow(inside.db, 'scans', before.id, {
       ...fix,
-      ...(verdict !== 'minor' && { announcedLat: lat, announcedLng: lng, announcedMoves: before.announcedMoves + 1 }),
+      ...(verdict !== 'minor' && {
+        announcedLat: lat,
+        announcedLng: lng,
+        announcedMoves: before.announcedMoves + 1,
+      }),
       version: before.version + Number(notifies),
       personalSince: before.at,
     });
     if (!notifies) signalChange(inside, household.guardians);
     if (verdict === 'minor') return;
     // An e-mail cannot move its pin, so a correction is mailed even though it does not notify.
-    const notice = scanNotice(household, { ...scan, at: inside.now() }, verdict === 'first' ? 'location' : 'move');
+    const notice = scanNotice(
+      household,
+      { ...scan, at: inside.now() },
+      verdict === 'first' ? 'location' : 'move',
+    );
     await announce(inside, [{ ...notice, mailOnly: !notifies }]);
   });
 
@@ -66,7 +80,9 @@ export const leaveMessage = (services, scanKey, { note = null, phone: typed }, f
     const messages = messagesOf(before);
     if (messages.at(-1)?.note === note && messages.at(-1).phone === phone) return;
     if (messages.length >= CAPS.messagesPerScan) {
-      throw conflict(`You have sent ${CAPS.messagesPerScan} messages. Scan the tag again to send more.`);
+      throw conflict(
+        `You have sent ${CAPS.messagesPerScan} messages. Scan the tag again to send more.`,
+      );
     }
     const scan = await updateRow(inside.db, 'scans', before.id, {
       messages: JSON.stringify([...messages, { note, phone }]),

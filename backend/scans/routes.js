@@ -8,9 +8,17 @@ import { scanShape } from './shapes.js';
 export function scanRoutes(app, services) {
   const route = routesOf(app);
 
-  route('GET /api/scans/v1', { summary: "A pet's scans", query: petPageQuery, returns: listOf(scanShape) }, ({ user, query }) => listOwnedScans(services, user.id, query));
+  route(
+    'GET /api/scans/v1',
+    { summary: "A pet's scans", query: petPageQuery, returns: listOf(scanShape) },
+    ({ user, query }) => listOwnedScans(services, user.id, query),
+  );
 
-  route('GET /api/scans/v1/:id', { summary: 'One scan', params: byId, returns: scanShape }, ({ user, params }) => ownedScan(services, user.id, params.id));
+  route(
+    'GET /api/scans/v1/:id',
+    { summary: 'One scan', params: byId, returns: scanShape },
+    ({ user, params }) => ownedScan(services, user.id, params.id),
+  );
 
   route(
     'POST /api/scans/v1/:id/reply',

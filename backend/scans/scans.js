@@ -11,6 +11,8 @@ const SCAN_KEY_MS = 12 * HOUR;
 
 const insertScans = precompiledInsert((db, rows) => db.insertInto('scans').values(rows));
 
+const keyOf = ({ id, secret }) => `${id}_${secret}`;
+
 export const isPageOpen = (scan, now) => now < scan.at + SCAN_KEY_MS;
 export const messagesOf = (scan) => JSON.parse(scan.messages ?? '[]');
 export const repliesOf = (scan) => JSON.parse(scan.replies ?? '[]');
@@ -48,18 +50,22 @@ export const recordScans = (services, openings) =>
       at,
     }));
     await insertScans(inside.db, scans);
-    await announce(inside, scans.map((scan, index) => scanNotice(openings[index].household, scan, 'scan')));
-    return scans.map(({ id, secret }) => `${id}_${secret}`);
+    await announce(
+      inside,
+      scans.map((scan, index) => scanNotice(openings[index].household, scan, 'scan')),
+    );
+    return scans.map(keyOf);
   });
 
 async function byKey(scanKey, now, read) {
-  const [id, secret = ''] = scanKey.split('_');
+  const [id] = scanKey.split('_');
   const scan = isUuid(id) && (await read(id));
-  return scan && digest(scan.secret) === digest(secret) && isPageOpen(scan, now()) ? scan : null;
+  return scan && digest(keyOf(scan)) === digest(scanKey) && isPageOpen(scan, now()) ? scan : null;
 }
 
 /** The scan that a finder's key stands for, or null once it has expired. */
-export const scanByKey = ({ db, now }, scanKey) => byKey(scanKey, now, (id) => rowById(db, 'scans', id));
+export const scanByKey = ({ db, now }, scanKey) =>
+  byKey(scanKey, now, (id) => rowById(db, 'scans', id));
 
 export const pageExpired = () => new Refusal(404, 'This page has expired. Scan the tag again.');
 
@@ -82,7 +88,11 @@ export function presentScan(scan, now) {
 }
 
 export function scansOf({ db, now }, petId, page, since = 0) {
-  const scans = db.selectFrom('scans').selectAll().where('petId', '=', petId).where('at', '>=', since);
+  const scans = db
+    .selectFrom('scans')
+    .selectAll()
+    .where('petId', '=', petId)
+    .where('at', '>=', since);
   return readPage(scans, 'scans', 'at', page, (scan) => presentScan(scan, now()));
 }
 

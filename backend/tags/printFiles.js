@@ -18,13 +18,23 @@ function drawQr(pdf, text, left, top) {
     const line = modules.data.subarray(row * modules.size, (row + 1) * modules.size).join('');
     for (const run of line.matchAll(/1+/g)) runs.push(`${run.index} ${row} ${run[0].length} 1 re`);
   }
-  pdf.save().translate(left, top).scale(TAG.qr / modules.size).fillColor(palette.black);
+  pdf
+    .save()
+    .translate(left, top)
+    .scale(TAG.qr / modules.size)
+    .fillColor(palette.black);
   pdf.addContent(runs.join('\n')).fill().restore();
 }
 
 function drawCutMarks(pdf, left, top) {
-  for (const [x, outX] of [[left, -MM], [left + TAG.width, MM]]) {
-    for (const [y, outY] of [[top, -MM], [top + TAG.height, MM]]) {
+  for (const [x, outX] of [
+    [left, -MM],
+    [left + TAG.width, MM],
+  ]) {
+    for (const [y, outY] of [
+      [top, -MM],
+      [top + TAG.height, MM],
+    ]) {
       pdf.moveTo(x + outX, y).lineTo(x + 3 * outX, y);
       pdf.moveTo(x, y + outY).lineTo(x, y + 3 * outY);
     }
@@ -49,7 +59,9 @@ export function tagSheets(publicUrl, codes) {
   async function drawSheets() {
     for (let first = 0; first < codes.length; first += perSheet) {
       pdf.addPage({ size: 'A4', margin: 0 }).lineWidth(0.3);
-      codes.slice(first, first + perSheet).forEach((code, slot) => drawTag(pdf, publicUrl, code, slot));
+      codes
+        .slice(first, first + perSheet)
+        .forEach((code, slot) => drawTag(pdf, publicUrl, code, slot));
       // Lets finished sheets drain, so a large run stays small in memory.
       await nextTurn();
     }

@@ -11,7 +11,11 @@ export function tagRoutes(app, services) {
 
   route(
     'POST /api/tags/v1/activate',
-    { summary: 'Bind an unassigned tag to a pet', body: byCode.extend({ petId: field.id }), returns: tagShape },
+    {
+      summary: 'Bind an unassigned tag to a pet',
+      body: byCode.extend({ petId: field.id }),
+      returns: tagShape,
+    },
     (request) => activateTag(services, request.user.id, clientAddress(request), request.body),
   );
 

@@ -38,7 +38,11 @@ export async function mintTags(db, count, { starter = 0 } = {}) {
 export async function unusedStarterTags(db) {
   const tags = db.selectFrom('tags').select('code');
   if (!(await tags.limit(1).executeTakeFirst())) await mintTags(db, STARTER_TAGS, { starter: 1 });
-  const unused = await tags.where('starter', '=', 1).where('state', '=', 'unassigned').orderBy('code').execute();
+  const unused = await tags
+    .where('starter', '=', 1)
+    .where('state', '=', 'unassigned')
+    .orderBy('code')
+    .execute();
   return unused.map((tag) => tag.code);
 }
 
@@ -53,7 +57,11 @@ async function bindTag(inside, ownerId, petId, code) {
     .returningAll()
     .executeTakeFirst();
   if (!tag) {
-    const known = await db.selectFrom('tags').select('code').where('code', '=', code).executeTakeFirst();
+    const known = await db
+      .selectFrom('tags')
+      .select('code')
+      .where('code', '=', code)
+      .executeTakeFirst();
     throw known ? conflict('Tag already activated') : new Refusal(404, 'Unknown code');
   }
   await addPoints(inside, ownerId, ACTIVATION_POINTS, 'activation');
@@ -62,8 +70,10 @@ async function bindTag(inside, ownerId, petId, code) {
 
 export async function activateTag(services, ownerId, address, { petId, code }) {
   await ownedPet(services.db, ownerId, petId);
-  return limitFailures(services, { activationGuesses: ownerId, activationGuessesPerAddress: address }, () =>
-    services.transact((inside) => bindTag(inside, ownerId, petId, readTagCode(code) ?? '')),
+  return limitFailures(
+    services,
+    { activationGuesses: ownerId, activationGuessesPerAddress: address },
+    () => services.transact((inside) => bindTag(inside, ownerId, petId, readTagCode(code) ?? '')),
   );
 }
 
@@ -78,9 +88,14 @@ export async function retireTag(db, ownerId, code) {
   return found(tag, 'tag');
 }
 
-export const retireTagsOf = (db, petId) => db.updateTable('tags').set(RETIRED).where('petId', '=', petId).execute();
+export const retireTagsOf = (db, petId) =>
+  db.updateTable('tags').set(RETIRED).where('petId', '=', petId).execute();
 
 export async function tagOfPet(db, petId, code) {
-  const tag = db.selectFrom('tags').selectAll().where('code', '=', readTagCode(code) ?? '').where('petId', '=', petId);
+  const tag = db
+    .selectFrom('tags')
+    .selectAll()
+    .where('code', '=', readTagCode(code) ?? '')
+    .where('petId', '=', petId);
   return found(await tag.executeTakeFirst(), 'tag');
 }

@@ -22,7 +22,9 @@ const summaryShape = z.object({
 });
 
 const walkShape = summaryShape.extend({
-  points: z.array(z.object({ lat: z.number(), lng: z.number(), t: z.number(), acc: z.number().nullish() })),
+  points: z.array(
+    z.object({ lat: z.number(), lng: z.number(), t: z.number(), acc: z.number().nullish() }),
+  ),
 });
 
 const historyShape = listOf(summaryShape.extend({ petName: z.string() })).extend({
@@ -41,7 +43,11 @@ export function walkRoutes(app, services) {
 
   route(
     'GET /api/walks/v1',
-    { summary: "Your walks and your pets' walks, without their points", query: pageQuery.extend({ petId: field.id.optional() }), returns: historyShape },
+    {
+      summary: "Your walks and your pets' walks, without their points",
+      query: pageQuery.extend({ petId: field.id.optional() }),
+      returns: historyShape,
+    },
     async ({ user, query }) => ({
       ...(await listWalks(services, user.id, query)),
       week: await weekTotal(services, user, query.petId),
@@ -62,5 +68,9 @@ export function walkRoutes(app, services) {
     ({ user, body }) => saveWalk(services, user.id, body),
   );
 
-  route('GET /api/walks/v1/:id', { summary: 'One walk with its points', params: byId, returns: walkShape }, ({ user, params }) => readWalk(services.db, user.id, params.id));
+  route(
+    'GET /api/walks/v1/:id',
+    { summary: 'One walk with its points', params: byId, returns: walkShape },
+    ({ user, params }) => readWalk(services.db, user.id, params.id),
+  );
 }

@@ -10,7 +10,16 @@ import { newId } from '../core/secrets.js';
 import { handledPet, lockHandledPet } from '../pets/access.js';
 import { addPoints } from '../points/ledger.js';
 
-const SUMMARY = ['id', 'petId', 'walkerId', 'startedAt', 'endedAt', 'distanceM', 'unverifiedReason', 'pointsEarned'];
+const SUMMARY = [
+  'id',
+  'petId',
+  'walkerId',
+  'startedAt',
+  'endedAt',
+  'distanceM',
+  'unverifiedReason',
+  'pointsEarned',
+];
 
 const summarise = (walk) => ({ ...walk, verified: !walk.unverifiedReason });
 const inFull = (walk, points = JSON.parse(walk.track)) => ({ ...summarise(walk), points });
@@ -86,7 +95,10 @@ const together = (db, queries) =>
 export async function listWalks({ db }, userId, { petId, ...page }) {
   const sources = await visibleWalks(db, userId, petId);
   const newest = sources.map((source) => newestFirst(source, 'walks', 'startedAt', page));
-  const named = together(db, newest).innerJoin('pets', 'pets.id', 'petId').selectAll('walks').select('pets.name as petName');
+  const named = together(db, newest)
+    .innerJoin('pets', 'pets.id', 'petId')
+    .selectAll('walks')
+    .select('pets.name as petName');
   return readPage(named, 'walks', 'startedAt', page, summarise);
 }
 
@@ -94,8 +106,19 @@ export async function listWalks({ db }, userId, { petId, ...page }) {
 export async function weekTotal({ db, now }, user, petId) {
   const monday = startOfWeekIn(now(), user.timeZone);
   const sources = await visibleWalks(db, user.id, petId);
-  const total = await together(db, sources.map((source) => source.where('startedAt', '>=', monday)))
-    .select(({ fn }) => [fn.countAll().as('walks'), fn.sum('distanceM').as('metres'), sql`sum("endedAt" - "startedAt")`.as('ms')])
+  const total = await together(
+    db,
+    sources.map((source) => source.where('startedAt', '>=', monday)),
+  )
+    .select(({ fn }) => [
+      fn.countAll().as('walks'),
+      fn.sum('distanceM').as('metres'),
+      sql`sum("endedAt" - "startedAt")`.as('ms'),
+    ])
     .executeTakeFirstOrThrow();
-  return { walks: total.walks, distanceM: Number(total.metres), durationS: Math.round(total.ms / 1000) };
+  return {
+    walks: total.walks,
+    distanceM: Number(total.metres),
+    durationS: Math.round(total.ms / 1000),
+  };
 }

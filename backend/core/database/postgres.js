@@ -17,7 +17,11 @@ const engine = {
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export async function openDatabase({ databaseUrl }, log) {
-  const connection = { connectionString: databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true };
+  const connection = {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  };
   const pool = new pg.Pool({ ...connection, max: 10 });
   const noteDrop = (err) => log.warn({ err }, 'A database connection dropped');
   // A client that is in use reports a drop on itself, and an idle one on the pool as well.

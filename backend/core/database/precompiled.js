@@ -5,7 +5,10 @@ function compiledPerCount(build, parametersOf) {
     if (!items.length) return [];
     const key = `${db.getExecutor().adapter.constructor.name} ${items.length}`;
     if (!compiled.has(key)) compiled.set(key, build(db, items).compile());
-    const { rows } = await db.executeQuery({ ...compiled.get(key), parameters: parametersOf(items) });
+    const { rows } = await db.executeQuery({
+      ...compiled.get(key),
+      parameters: parametersOf(items),
+    });
     return rows;
   };
 }

@@ -23,7 +23,9 @@ function openFile({ dataDir, databaseFile }) {
     file.pragma('foreign_keys = ON');
     return file;
   } catch (error) {
-    throw new OperatorError(`The database in DATA_DIR (${dataDir}) did not open: ${error.message}.`);
+    throw new OperatorError(
+      `The database in DATA_DIR (${dataDir}) did not open: ${error.message}.`,
+    );
   }
 }
 

@@ -44,9 +44,10 @@ export async function createHttpApp({ settings, log }, authenticate) {
     parseJson(request, body || '{}', done),
   );
 
-  const headers = settings.publicUrl.startsWith('https:') && settings.trustProxy
-    ? { ...PRIVATE_BY_DEFAULT, 'strict-transport-security': 'max-age=31536000' }
-    : PRIVATE_BY_DEFAULT;
+  const headers =
+    settings.publicUrl.startsWith('https:') && settings.trustProxy
+      ? { ...PRIVATE_BY_DEFAULT, 'strict-transport-security': 'max-age=31536000' }
+      : PRIVATE_BY_DEFAULT;
 
   app.decorateRequest('user', null);
   app.decorateRequest('session', null);

@@ -12,7 +12,11 @@ export const clientAddress = (request) => normalizeIP(request.ip);
  * `open` is set. Its response passes the `returns` schema; with none, it answers 204.
  */
 export function routesOf(app) {
-  return (line, { summary, open, rate, returns, status = 200, params, query, body, ...rest }, handler) => {
+  return (
+    line,
+    { summary, open, rate, returns, status = 200, params, query, body, ...rest },
+    handler,
+  ) => {
     const [method, url] = line.split(' ');
     const input = Object.entries({ params, querystring: query, body }).filter(([, part]) => part);
     app.route({

@@ -8,7 +8,11 @@ export function serverRoutes(app, { db, settings }) {
 
   route(
     'GET /health',
-    { summary: 'Check that the database answers', open: true, returns: z.object({ ok: z.boolean() }) },
+    {
+      summary: 'Check that the database answers',
+      open: true,
+      returns: z.object({ ok: z.boolean() }),
+    },
     async () => {
       await db
         .selectFrom('formatVersions')

@@ -19,7 +19,9 @@ export const noContent = { 204: z.undefined() };
 
 export const byId = z.object({ id: field.id });
 export const byPetId = z.object({ petId: field.id });
-export const bySecret = z.object({ token: z.string().regex(/^\w{1,100}$/, 'That link is not valid.') });
+export const bySecret = z.object({
+  token: z.string().regex(/^\w{1,100}$/, 'That link is not valid.'),
+});
 
 const LIMIT_PROBLEM = 'The limit must be a whole number from 1.';
 

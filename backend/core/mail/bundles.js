@@ -4,7 +4,12 @@ import { countUse } from '../limits.js';
 export const CLAIM_MS = 15 * SECOND;
 const MOST_LETTERS_PER_MAIL = 200;
 
-const free = ({ db, now }) => db.selectFrom('mail').selectAll().where('claimedUntil', '<=', now()).where('expiresAt', '>', now());
+const free = ({ db, now }) =>
+  db
+    .selectFrom('mail')
+    .selectAll()
+    .where('claimedUntil', '<=', now())
+    .where('expiresAt', '>', now());
 
 const firstDue = (services) =>
   free(services).where('dueAt', '<=', services.now()).orderBy('dueAt').limit(1);
@@ -40,7 +45,9 @@ export async function claimBundle(services) {
         .where('recipientId', '=', first.recipientId)
         .where('petId', '=', first.petId)
         .where('id', '<>', first.id)
-        .$if(waitMs > 0, (held) => held.where('dueAt', '<=', now()).where('urgent', '<=', first.urgent))
+        .$if(waitMs > 0, (held) =>
+          held.where('dueAt', '<=', now()).where('urgent', '<=', first.urgent),
+        )
         .orderBy('dueAt')
         .limit(MOST_LETTERS_PER_MAIL - 1);
       letters.push(...(await engine.unclaimed(rest).execute()));

@@ -33,10 +33,17 @@ export async function queueMail({ db, now, afterCommit, mailer }, letters) {
 
 /** Drops the unsent letters that match `{recipientId, petId}`, or either alone. */
 export const cancelMail = (db, match) =>
-  db.deleteFrom('mail').where((where) => where.and(match)).execute();
+  db
+    .deleteFrom('mail')
+    .where((where) => where.and(match))
+    .execute();
 
 export const cancelAlertMail = (db, recipientId) =>
-  db.deleteFrom('mail').where('recipientId', '=', recipientId).where('petId', 'is not', null).execute();
+  db
+    .deleteFrom('mail')
+    .where('recipientId', '=', recipientId)
+    .where('petId', 'is not', null)
+    .execute();
 
 export async function isMailFailing(db, recipientId) {
   const stuck = await db

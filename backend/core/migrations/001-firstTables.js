@@ -15,7 +15,12 @@ function tables(types) {
     type,
     (column) => column.references(`${table}.id`).onDelete('set null'),
   ];
-  const [id, text, time, real] = [key(types.id), required('text'), required('bigint'), 'double precision'];
+  const [id, text, time, real] = [
+    key(types.id),
+    required('text'),
+    required('bigint'),
+    'double precision',
+  ];
   const zero = preset('integer', 0);
 
   return {
@@ -216,9 +221,17 @@ const INDEXES = {
   scans: [['petId', 'at', 'id']],
   alerts: [['recipientId', 'at', 'id'], ['petId']],
   mail: [['dueAt'], ['recipientId', 'petId', 'dueAt']],
-  lostAlerts: [['petId', 'closedAt'], ['cityKey', 'closedAt']],
+  lostAlerts: [
+    ['petId', 'closedAt'],
+    ['cityKey', 'closedAt'],
+  ],
   sightings: [['petId', 'at'], ['at']],
-  walks: [['ownerId', 'startedAt', 'id'], ['walkerId'], ['petId', 'startedAt', 'id'], ['petId', 'earnedTo']],
+  walks: [
+    ['ownerId', 'startedAt', 'id'],
+    ['walkerId'],
+    ['petId', 'startedAt', 'id'],
+    ['petId', 'earnedTo'],
+  ],
   pointsEntries: [['userId', 'at', 'id']],
 };
 
@@ -236,13 +249,20 @@ const SPARSE_INDEXES = {
 export async function firstTables(db, { types }) {
   for (const [name, columns] of Object.entries(tables(types))) {
     let table = db.schema.createTable(name);
-    for (const [column, shape] of Object.entries(columns)) table = table.addColumn(column, ...shape);
-    if (COMPOUND_KEYS[name]) table = table.addPrimaryKeyConstraint(`${name}_key`, COMPOUND_KEYS[name]);
+    for (const [column, shape] of Object.entries(columns))
+      table = table.addColumn(column, ...shape);
+    if (COMPOUND_KEYS[name])
+      table = table.addPrimaryKeyConstraint(`${name}_key`, COMPOUND_KEYS[name]);
     await table.execute();
 
-    const index = (on) => db.schema.createIndex([name, ...on].join('_')).on(name).columns(on);
+    const index = (on) =>
+      db.schema
+        .createIndex([name, ...on].join('_'))
+        .on(name)
+        .columns(on);
     for (const on of INDEXES[name] ?? []) await index(on).execute();
-    for (const on of SPARSE_INDEXES[name] ?? []) await index([on]).where(on, 'is not', null).execute();
+    for (const on of SPARSE_INDEXES[name] ?? [])
+      await index([on]).where(on, 'is not', null).execute();
   }
   await db.schema
     .createIndex('walks_forOthers')

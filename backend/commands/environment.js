@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { OperatorError } from '../core/errors.js';
+import { openServices } from '../core/services.js';
+import { readSettings } from '../core/settings.js';
+
+export function loadSettings() {
+  if (existsSync('.env')) process.loadEnvFile();
+  return readSettings(process.env);
+}
+
+/** Runs a command's work on the database, and closes it afterwards. */
+export async function withServices(work, settings = loadSettings()) {
+  const services = await openServices(settings);
+  try {
+    return await work(services);
+  } finally {
+    await services.close();
+  }
+}
+
+/** Ends the process on a failure. One that the operator can fix is a single sentence. */
+export function exitWith(error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,75 @@
+import { LRUCache } from 'lru-cache';
+import { readTagCode } from '../../common/tagCode.js';
+import { batched } from '../core/batched.js';
+import { precompiledLookup } from '../core/database/precompiled.js';
+import { Refusal } from '../core/errors.js';
+import { countUse, spend } from '../core/limits.js';
+import { toHousehold, withHousehold } from '../pets/household.js';
+import { recordScans } from '../scans/scans.js';
+import { entriesOf } from './publicView.js';
+
+// Only an active tag has a pet.
+const householdsByCode = precompiledLookup((db, codes) =>
+  withHousehold(db.selectFrom('tags').innerJoin('pets', 'pets.id', 'tags.petId'))
+    .select('code')
+    .where('code', 'in', codes),
+);
+
+async function readTags({ db, now }, codes) {
+  const rows = await householdsByCode(db, codes);
+  const entries = await entriesOf(
+    db,
+    rows.map((row) => row.id),
+  );
+  const tags = new Map(
+    rows.map((row) => [row.code, { code: row.code, household: toHousehold(row, now()), entries }]),
+  );
+  return codes.map((code) => tags.get(code));
+}
+
+/** The scans' keys, with null for one that could not be written: its finder still gets the page. */
+async function tryRecording(services, tags) {
+  try {
+    return tags.length ? await recordScans(services, tags) : [];
+  } catch (err) {
+    // One pet deleted a moment ago must not fail the scans that share its commit.
+    if (tags.length > 1 && services.engine.isConstraintError(err)) {
+      return (await Promise.all(tags.map((tag) => tryRecording(services, [tag])))).flat();
+    }
+    services.log.error({ err }, 'A scan could not be written');
+    return tags.map(() => null);
+  }
+}
+
+async function openTags(services, openings) {
+  const tags = await readTags(
+    services,
+    openings.map((opening) => opening.code),
+  );
+  const isScanned = (tag, index) => tag && openings[index].isScan;
+  const keys = await tryRecording(services, tags.filter(isScanned));
+  return tags.map((tag, index) =>
+    isScanned(tag, index) ? { ...tag, scanKey: keys.shift() } : tag,
+  );
+}
+
+/** Returns `open(typedCode, address, {isScan})`, which gives `{code, household, entries, scanKey}`. */
+export function tagDesk(services) {
+  const openTag = batched((openings) => openTags(services, openings));
+  // Honest scans never touch the counters: an address is checked only once it has guessed too often.
+  const slowed = new LRUCache({ max: 20_000 });
+
+  async function noteGuess(address) {
+    const waitMs = await countUse(services, 'pageGuesses', address);
+    if (waitMs) slowed.set(address, true, { ttl: waitMs });
+  }
+
+  return async function open(typedCode, address, { isScan }) {
+    if (slowed.has(address)) await spend(services, 'slowedOpenings', address);
+    const code = readTagCode(typedCode);
+    const tag = code && (await openTag({ code, isScan }));
+    if (tag) return tag;
+    if (code) await noteGuess(address);
+    throw new Refusal(404, 'This tag is not active');
+  };
+}
