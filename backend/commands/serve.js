@@ -3,13 +3,12 @@ import { SECOND } from '../../common/time.js';
 import { startServer } from '../server.js';
 import { loadSettings } from './environment.js';
 
-/** Serves until a signal, then finishes the requests under way and runs `cleanUp`. */
-export async function serve(settings = loadSettings(), { cleanUp, ...options } = {}) {
+/** Serves until a signal, then finishes the requests under way. */
+export async function serve(settings = loadSettings(), options) {
   const server = await startServer(settings, options);
   closeWithGrace({ delay: 20 * SECOND }, async ({ err }) => {
     if (err) server.services.log.error({ err }, 'The server is stopping after a fault');
     await server.stop();
-    await cleanUp?.();
   });
   console.log(`Lost Pet Tracking is running at ${server.url}`);
   if (!settings.smtpUrl) {

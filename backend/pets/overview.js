@@ -64,6 +64,7 @@ export async function withOverview({ db, now }, pets) {
       ...pet,
       message: pet.message ?? '',
       tags: tags.filter(isThisPets),
+      hasCaretaker: caretakers.some(isThisPets),
       caretakerActive: caretakers.some(
         (row) => isThisPets(row) && phaseOf(row, now()) === 'during',
       ),

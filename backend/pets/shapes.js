@@ -41,6 +41,7 @@ export const petShape = entrustedPetShape.extend({
   showPhone: flag,
   showWhatsapp: flag,
   tags: z.array(tagShape),
+  hasCaretaker: z.boolean(),
   caretakerActive: z.boolean(),
   latestScan: z
     .object({ id: z.string(), at: moment, lat: maybeNumber, lng: maybeNumber })

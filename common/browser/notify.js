@@ -1,5 +1,7 @@
 const WORKER_URL = '/static/common/browser/notificationWorker.js';
 
+const onScreen = new Map();
+
 /** 'granted', 'denied' or 'default'. A browser with no notifications counts as denying them. */
 export const notificationPermission = () => globalThis.Notification?.permission ?? 'denied';
 
@@ -18,6 +20,7 @@ export async function notify({ title, body, tag, url, onTap }) {
   const options = { body, tag, renotify: true, requireInteraction: true, data: { url } };
   try {
     const notification = new Notification(title, options);
+    onScreen.set(tag, notification);
     notification.onclick = () => {
       window.focus();
       notification.close();
@@ -27,4 +30,11 @@ export async function notify({ title, body, tag, url, onTap }) {
     // Browsers on phones show notifications only through a service worker.
     await (await activeWorker()).showNotification(title, options);
   }
+}
+
+export async function closeNotifications() {
+  const registration = await navigator.serviceWorker?.getRegistration(WORKER_URL);
+  const fromWorker = (await registration?.getNotifications?.()) ?? [];
+  for (const notification of [...onScreen.values(), ...fromWorker]) notification.close();
+  onScreen.clear();
 }

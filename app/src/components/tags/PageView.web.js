@@ -1,0 +1,3 @@
+export const PageView = ({ url, title }) => (
+  <iframe title={title} src={url} style={{ flex: 1, border: 0 }} />
+);

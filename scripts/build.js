@@ -1,0 +1,3 @@
+import { buildWebWhenStale } from './lib/web.js';
+
+await buildWebWhenStale();
