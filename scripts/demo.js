@@ -14,8 +14,15 @@ const { tempFolder } = await import('../testing/processes.js');
 // Only the port is taken from outside, so the demo can never touch real data or send mail.
 const settings = readSettings({ PORT: process.env.PORT, DATA_DIR: await tempFolder() });
 let clockOffsetMs = 0;
-const { url, services } = await serve(settings, { now: () => Date.now() + clockOffsetMs, show() {} }).catch(exitWith);
-const { owner, dogCode, caretaker } = await seedDemo({ url, db: services.db, skip: (ms) => (clockOffsetMs += ms) });
+const { url, services } = await serve(settings, {
+  now: () => Date.now() + clockOffsetMs,
+  show() {},
+}).catch(exitWith);
+const { owner, dogCode, caretaker } = await seedDemo({
+  url,
+  db: services.db,
+  skip: (ms) => (clockOffsetMs += ms),
+});
 
 console.log(`
 Sign in at ${url} as ${owner.user.email} with the password: ${PASSWORD}

@@ -13,7 +13,10 @@ function lanAddress() {
   const address = Object.entries(networkInterfaces())
     .flatMap(([name, addresses]) => (VIRTUAL_INTERFACE.test(name) ? [] : addresses))
     .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-  if (!address) throw new OperatorError('This machine is on no network, so join one or set HOST to its address.');
+  if (!address)
+    throw new OperatorError(
+      'This machine is on no network, so join one or set HOST to its address.',
+    );
   return address;
 }
 
@@ -21,8 +24,14 @@ function lanAddress() {
 async function certificateFor(address, dataDir) {
   const file = join(dataDir, `lan-${address}.pem`);
   if (!existsSync(file)) {
-    const extensions = [{ name: 'subjectAltName', altNames: [{ type: 7, ip: address }] }, { name: 'extKeyUsage', serverAuth: true }];
-    const pems = await generate([{ name: 'commonName', value: address }], { algorithm: 'sha256', extensions });
+    const extensions = [
+      { name: 'subjectAltName', altNames: [{ type: 7, ip: address }] },
+      { name: 'extKeyUsage', serverAuth: true },
+    ];
+    const pems = await generate([{ name: 'commonName', value: address }], {
+      algorithm: 'sha256',
+      extensions,
+    });
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     await writeFile(file, `${pems.private}\n${pems.cert}\n`, { mode: 0o600 });
   }

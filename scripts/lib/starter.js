@@ -7,10 +7,15 @@ import { onLan } from './lan.js';
 
 async function showStarterTags({ db, settings: { publicUrl } }) {
   const codes = await unusedStarterTags(db);
-  if (!codes.length) return console.log('\nNo starter tags are left. Make more with: npx lost-pet tags mint 4');
+  if (!codes.length)
+    return console.log('\nNo starter tags are left. Make more with: npx lost-pet tags mint 4');
   console.log(`\nUnused starter tags: ${codes.map(spellTagCode).join('  ')}`);
-  console.log(await QRCode.toString(tagQrText(publicUrl, codes[0]), { type: 'terminal', small: true }));
-  console.log(`Activate ${spellTagCode(codes[0])} in the app, then scan this code or open ${publicUrl}/t/${codes[0]}`);
+  console.log(
+    await QRCode.toString(tagQrText(publicUrl, codes[0]), { type: 'terminal', small: true }),
+  );
+  console.log(
+    `Activate ${spellTagCode(codes[0])} in the app, then scan this code or open ${publicUrl}/t/${codes[0]}`,
+  );
 }
 
 export async function serveWithStarterTags({ lan }) {

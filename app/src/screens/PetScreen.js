@@ -60,6 +60,7 @@ function PetDetail({ pet, open }) {
         <Row icon="walk" title="Walks" onPress={open('PetWalks')} />
         <Row icon="account-key-outline" title="Entrusted walkers" onPress={open('Walkers')} />
       </RowGroup>
+      <Protection pet={pet} />
       <RowGroup title="Tags">
         {pet.tags.map(({ code }) => (
           <Row
@@ -78,7 +79,6 @@ function PetDetail({ pet, open }) {
         />
         <Row icon="eye-outline" title="See what a finder sees" onPress={open('Preview')} />
       </RowGroup>
-      <Protection pet={pet} />
     </>
   );
 }

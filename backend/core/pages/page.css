@@ -121,6 +121,9 @@ label {
 .banner span {
   min-width: 0;
 }
+u {
+  display: inline-block;
+}
 .warn {
   background: var(--amberTint);
   color: var(--amber);
@@ -140,7 +143,7 @@ label {
   justify-content: center;
   width: 100%;
   min-height: 56px;
-  padding: 4px 8px;
+  padding: 4px;
   border: 2px solid var(--olive);
   border-radius: 8px;
   background: var(--olive);
@@ -150,6 +153,12 @@ label {
   font-weight: 600;
   text-decoration: none;
   cursor: pointer;
+}
+.button svg {
+  margin: 0 6px;
+}
+.card .button {
+  font-size: 16px;
 }
 .button:active,
 :disabled .button {

@@ -74,7 +74,7 @@ function Ready({ pets }) {
   const options = pets.map(({ id, name }) => ({ value: id, label: name, icon: 'paw' }));
   return (
     <Card title={`Walk ${pet.name}`}>
-      <Text kind="detail">A walk of 5 minutes or more earns 1 point per 100 m.</Text>
+      <Text kind="detail">A walk of 5 minutes or more earns 1 point per 100&nbsp;m.</Text>
       {pets.length > 1 && (
         <Choice label="Which pet?" options={options} value={pet.id} onChange={setChosenId} />
       )}
