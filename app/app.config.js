@@ -18,6 +18,8 @@ module.exports = {
   android: {
     package: appId,
     allowBackup: false,
+    // Expo's template asks to draw over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: palette.olive },
   },
   web: { favicon: './assets/icon.png', themeColor: palette.olive },

@@ -61,7 +61,7 @@ function Drawing({ width, height, points, markers, region, isRoute, onSelect }) 
       ))}
       <View style={styles.scale}>
         <Text kind="small">{spellDistance(barMetres)}</Text>
-        <View style={[styles.bar, { width: bar }]} />
+        <View testID="scale-bar" style={[styles.bar, { width: bar }]} />
       </View>
     </>
   );

@@ -24,6 +24,8 @@ function GoogleMap({ points, markers, region, isRoute, onSelect, onTiles }) {
   useEffect(() => {
     if (isReady) map.current.animateToRegion(googleRegion({ lat, lng, latSpan, lngSpan }));
   }, [isReady, lat, lng, latSpan, lngSpan]);
+  // The next map loads its tiles anew, and may fail to.
+  useEffect(() => () => onTiles(false), [onTiles]);
 
   return (
     <MapView
