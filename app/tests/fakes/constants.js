@@ -1,0 +1,1 @@
+export default { expoConfig: globalThis.phone?.config };

@@ -1,0 +1,5 @@
+const { phone } = globalThis;
+
+export function defineTask(name, executor) {
+  phone.definedTasks.set(name, executor);
+}
