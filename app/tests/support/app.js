@@ -1,4 +1,5 @@
 import { createPhone } from '../fakes/phone';
+import { stopTimers } from './timers';
 
 /** The phone of the current test. It outlives each launch of the app. */
 export let phone;
@@ -16,6 +17,7 @@ export async function killApp() {
   await library?.cleanupAsync();
   library = null;
   phone.endProcess();
+  stopTimers();
 }
 
 afterEach(killApp);
