@@ -67,7 +67,7 @@ test('3. with the phone hidden, the page still has WhatsApp and the message', as
   const app = await visit(`/pets/${pet.id}/edit`, { as: owner });
   await toggle(app, 'Show phone').uncheck();
   await press(app, 'Save');
-  await sees(app, 'Saved');
+  await sees(app, /^Saved$/);
   const page = await visit(`/t/${code}`);
   await sees(page, 'She is shy');
   await expect(link(page, 'WhatsApp')).toHaveAttribute(

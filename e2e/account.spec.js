@@ -73,7 +73,7 @@ test('every sample photo can be picked and saved', async ({ world, visit }) => {
     await choosePhoto(page, samplePath('photos', name));
     await expect(button(page, 'Remove photo')).toBeVisible();
     await press(page, 'Save');
-    await sees(page, 'Saved');
+    await sees(page, /^Saved$/);
     expect((await owner.get(`/api/pets/v1/${pet.id}`)).photoUrl, name).toMatch(/^\/api\/photos/);
   }
 });

@@ -10,6 +10,7 @@ import {
   standingAt,
   tab,
   test,
+  toggle,
   words,
 } from './fixtures.js';
 

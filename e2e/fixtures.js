@@ -34,34 +34,39 @@ export const test = base.extend({
    */
   async visit({ browser: shared, world }, use) {
     const [contexts, faults] = [[], []];
-    await use(async (path, { as, prepare, mayCall, browser = shared, ...options } = {}) => {
-      const context = await browser.newContext({
-        baseURL: world.url,
-        storageState: as && signedInStorage(as),
-        ...options,
-      });
-      contexts.push(context);
-      context.on('weberror', (fault) => faults.push(fault.error().stack));
-      context.on('dialog', (dialog) => faults.push(`A dialog: ${dialog.message()}`));
-      context.on(
-        'console',
-        (line) =>
-          /error|warning/.test(line.type()) &&
-          !NETWORK_NOTE.test(line.text()) &&
-          faults.push(line.text()),
-      );
-      context.on(
-        'request',
-        (request) =>
-          [world.url, mayCall].includes(new URL(request.url()).origin) ||
-          faults.push(request.url()),
-      );
-      await context.addInitScript(recordNotifications);
-      const page = await context.newPage();
-      await prepare?.(page);
-      await page.goto(path);
-      return page;
-    });
+    await use(
+      async (
+        path,
+        { as, prepare, mayCall, mayLog = NETWORK_NOTE, browser = shared, ...options } = {},
+      ) => {
+        const context = await browser.newContext({
+          baseURL: world.url,
+          storageState: as && signedInStorage(as),
+          ...options,
+        });
+        contexts.push(context);
+        context.on('weberror', (fault) => faults.push(fault.error().stack));
+        context.on('dialog', (dialog) => faults.push(`A dialog: ${dialog.message()}`));
+        context.on(
+          'console',
+          (line) =>
+            /error|warning/.test(line.type()) &&
+            !mayLog.test(line.text()) &&
+            faults.push(line.text()),
+        );
+        context.on(
+          'request',
+          (request) =>
+            [world.url, mayCall].includes(new URL(request.url()).origin) ||
+            faults.push(request.url()),
+        );
+        await context.addInitScript(recordNotifications);
+        const page = await context.newPage();
+        await prepare?.(page);
+        await page.goto(path);
+        return page;
+      },
+    );
     await Promise.all(contexts.map((context) => context.close()));
     expect(faults).toEqual([]);
   },

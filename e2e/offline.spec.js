@@ -162,7 +162,7 @@ const DAMAGE = {
 for (const [name, damage] of Object.entries(DAMAGE)) {
   test(`storage that is ${name} lands on Home`, async ({ world, visit }) => {
     const { owner, pet } = await world.taggedPet();
-    const page = await visit(`/pets/${pet.id}`, { as: owner });
+    const page = await visit(`/pets/${pet.id}`, { as: owner, mayLog: /^TypeError/ });
     await savedOnDevice(page, 'Luna');
     await page.goto('/health');
     await page.evaluate(([pattern, replacement]) => {

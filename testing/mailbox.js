@@ -12,11 +12,12 @@ export async function openMailbox() {
     closeTimeout: 1,
     onMailFrom: (from, session, done) =>
       done(mailbox.isDown && Object.assign(new Error('Try later'), { responseCode: 421 })),
-    async onData(stream, { envelope }, done) {
+    onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join();
-      const { subject, text, headers } = await simpleParser(stream, { skipTextToHtml: true });
-      received.push({ to, subject, text, headers });
-      done();
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject, text, headers }) => {
+        received.push({ to, subject, text, headers });
+        done();
+      }, done);
     },
   });
   // A sender that is killed resets its connection.

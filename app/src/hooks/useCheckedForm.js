@@ -28,7 +28,11 @@ export function useCheckedForm(schemaFor, values, save) {
     setSubmitting(true);
     try {
       await save(checked, changed);
-      form.reset(undefined, { keepDirtyValues: false, keepIsSubmitted: false });
+      form.reset(undefined, {
+        keepDirtyValues: false,
+        keepIsSubmitted: false,
+        keepFieldsRef: true,
+      });
     } catch (error) {
       const named = Object.entries(error.fields ?? {}).filter(([name]) => name in values);
       for (const [name, message] of named.length ? named : [['root', error.message]])

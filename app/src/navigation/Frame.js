@@ -17,7 +17,7 @@ export function Frame({ state, navigation, children }) {
   return (
     <View style={styles.frame}>
       {useIsWide() && <Sidebar state={state} navigation={navigation} />}
-      <View role="main" style={layout.fill}>
+      <View role="main" aria-label="Lost Pet Tracking" style={layout.fill}>
         <AlertBanner navigation={navigation} />
         <ConnectionStrip navigation={navigation} />
         {children}

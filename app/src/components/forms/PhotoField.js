@@ -10,7 +10,7 @@ export function PhotoField({ form, name, label, isLabel }) {
   const [pickProblem, setPickProblem] = useState();
   async function pickWith(pick) {
     setPickProblem(undefined);
-    const uri = await pick().catch((error) => setPickProblem(error.message));
+    const uri = await pick(onChange).catch((error) => setPickProblem(error.message));
     if (uri) onChange(uri);
   }
   return (

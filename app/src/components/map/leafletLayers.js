@@ -35,9 +35,13 @@ const BADGE_STYLE = {
 
 function pinLayer(marker, onSelect) {
   const html = element(marker.label, { ...BADGE_STYLE, background: pinColor(marker) });
-  const icon = L.divIcon({ html, className: '', iconSize: sizes.target });
+  const icon = L.divIcon({ html, className: '', iconSize: [sizes.target, sizes.target] });
   const select = () => onSelect?.(marker.selects);
-  return L.marker(marker, { icon, zIndexOffset: marker.isSelected ? 1000 : 0 }).on({
+  return L.marker(marker, {
+    icon,
+    autoPanOnFocus: false,
+    zIndexOffset: marker.isSelected ? 1000 : 0,
+  }).on({
     add: ({ target }) => target.getElement().setAttribute('aria-label', `Pin ${marker.label}`),
     click: select,
     keypress: select,
