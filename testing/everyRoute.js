@@ -106,7 +106,7 @@ const forOwnAccount = () => ({
     {
       phone: '020 7946 0001',
       whatsapp: null,
-      city: 'Leeds',
+      city: undefined,
       country: 'GB',
       timeZone: 'UTC',
       emailAlerts: true,

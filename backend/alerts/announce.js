@@ -65,7 +65,7 @@ export async function announce(inside, notices) {
       }
     }
   }
-  await storeAlerts(inside.db, alerts);
+  await storeAlerts(inside, alerts);
   inside.afterCommit(() =>
     alerts.forEach((alert, index) => sendPush(inside, tokens[index], alert, pushData(alert))),
   );

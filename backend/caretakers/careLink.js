@@ -81,7 +81,7 @@ export async function describeDuty(
   words,
 ) {
   const household = await householdOf(services, petId);
-  const { pet, medical } = await publicViewOf(services.db, household, words);
+  const { pet, medical } = await publicViewOf(services, household, words);
   const { name, species, breed, photoUrl } = pet;
   const always = {
     petId,

@@ -2,8 +2,7 @@ import * as field from '../../common/fields.js';
 import { googleMapsLink, spellCoordinates } from '../../common/geo.js';
 import { replyInput } from '../../common/inputs.js';
 import { callLink, spellPhone } from '../../common/phone.js';
-import { MAX } from '../../common/sizes.js';
-import { spellDay, spellMoment } from '../core/days.js';
+import { spellMoment } from '../core/days.js';
 import { invalid } from '../core/errors.js';
 import { bySecret } from '../core/http/shapes.js';
 import { wordsFor } from '../core/languages/index.js';
@@ -25,11 +24,9 @@ const helpers = {
   callLink,
   googleMapsLink,
   spellCoordinates,
-  spellDay,
   spellMoment,
   spellPhone,
   wordReply,
-  noteLength: MAX.note,
 };
 const ofToken = { schema: { params: bySecret } };
 
@@ -67,6 +64,7 @@ function linkPage(app, services) {
     const sendsMail = Boolean(services.settings.smtpUrl);
     return sendPage(reply, 'caretakers/care', {
       ...helpers,
+ title: words.care.title,
       words,
       link,
       duties,

@@ -8,7 +8,7 @@ import { lockOwnedPet } from '../pets/access.js';
 import { dropUnusedPhotos } from '../photos/photos.js';
 import { retireTagsOf } from '../tags/tags.js';
 
-// Medical entries, scans, sightings, alerts and walks go with the pet through their foreign keys.
+// Medical entries, scans, sightings and walks go with the pet through their foreign keys.
 async function erasePet(inside, pet) {
   const { db } = inside;
   const labels = await db
@@ -19,7 +19,9 @@ async function erasePet(inside, pet) {
   await retireTagsOf(db, pet.id);
   await endCare(inside, pet.id);
   await cancelMail(db, { recipientId: pet.ownerId, petId: pet.id });
+  const cityAlerts = await db.deleteFrom('lostAlerts').where('petId', '=', pet.id).returning('id').execute();
   await db.deleteFrom('pets').where('id', '=', pet.id).execute();
+  for (const match of [...cityAlerts, { recipientId: pet.ownerId, petId: pet.id }]) await forgetAlerts(db, match);
   await dropUnusedPhotos(
     db,
     [pet, ...labels].map((row) => row.photoId),

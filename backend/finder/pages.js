@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { MAX } from '../../common/sizes.js';
 import { readTagCode } from '../../common/tagCode.js';
-import { spellDay } from '../core/days.js';
 import { refusalFor } from '../core/http/failures.js';
 import { clientAddress, perMinute } from '../core/http/route.js';
 import { languages, wordsFor } from '../core/languages/index.js';
@@ -11,9 +9,6 @@ import { scanByKey } from '../scans/scans.js';
 import { takeMessage, newestReply } from './conversation.js';
 import { publicView } from './publicView.js';
 import { isPerson, isPrefetch } from './visitors.js';
-
-export const sendTagPage = (reply, view, more) =>
-  sendPage(reply, 'finder/tag', { spellDay, noteLength: MAX.note, draft: {}, ...view, ...more });
 
 function serveScriptPerLanguage(app) {
   const source = readFileSync(new URL('./browser/tagPage.js', import.meta.url), 'utf8');
@@ -70,7 +65,10 @@ export async function finderPages(app, { services, openTag }) {
     const tag = await openTag(typedCode, clientAddress(request), { isScan: !earlier });
     const scanKey = earlier ? request.query.s : tag.scanKey;
     const mark = scanKey ? `?s=${scanKey}&` : '?';
-    return sendTagPage(reply, publicView(tag.household, tag.entries, words), {
+    const view = publicView(tag.household, tag.entries, words);
+    return sendPage(reply, 'finder/tag', {
+      view,
+      title: view.pet.name,
       words,
       scanKey,
       self: request.query.lang ? `${mark}lang=${words.code}` : mark.slice(0, -1),

@@ -1,9 +1,8 @@
 import { wordsFor } from '../core/languages/index.js';
 import { readLink } from '../core/links.js';
-import { setUpPages } from '../core/pages/pages.js';
+import { sendPage, setUpPages } from '../core/pages/pages.js';
 import { householdOf } from '../pets/household.js';
 import { tagOfPet } from '../tags/tags.js';
-import { sendTagPage } from './pages.js';
 import { publicViewOf } from './publicView.js';
 
 /** What an owner opens outside the app, where no bearer header can go: the page and a spare tag. */
@@ -13,8 +12,9 @@ export async function previewPages(app, { services }) {
 
   app.get('/preview/:token', async (request, reply) => {
     const household = await householdOf(services, await petIdOf(request));
-    const view = await publicViewOf(services.db, household, wordsFor(request));
-    return sendTagPage(reply, view, { isPreview: true, self: '', switchTo: '?' });
+    const words = wordsFor(request);
+    const view = await publicViewOf(services, household, words);
+    return sendPage(reply, 'finder/tag', { view, words, title: view.pet.name, isPreview: true, self: '', switchTo: '?' });
   });
 
   app.get('/preview/:token/:code.pdf', async (request, reply) => {

@@ -51,5 +51,5 @@ export function publicView({ pet, owner, caretaker }, entries, words) {
   };
 }
 
-export const publicViewOf = async (db, household, words) =>
-  publicView(household, await entriesOf(db, [household.pet.id]), words);
+export const publicViewOf = async (services, household, words) =>
+  publicView(household, await entriesOf(services, [household.pet.id]), words);

@@ -15,14 +15,14 @@ const householdsByCode = precompiledLookup((db, codes) =>
     .where('code', 'in', codes),
 );
 
-async function readTags({ db, now }, codes) {
-  const rows = await householdsByCode(db, codes);
+async function readTags(services, codes) {
+  const rows = await householdsByCode(services, codes);
   const entries = await entriesOf(
-    db,
+    services,
     rows.map((row) => row.id),
   );
   const tags = new Map(
-    rows.map((row) => [row.code, { code: row.code, household: toHousehold(row, now()), entries }]),
+    rows.map((row) => [row.code, { code: row.code, household: toHousehold(row, services.now()), entries }]),
   );
   return codes.map((code) => tags.get(code));
 }

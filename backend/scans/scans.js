@@ -49,7 +49,7 @@ export const recordScans = (services, openings) =>
       tagCode: code,
       at,
     }));
-    await insertScans(inside.db, scans);
+    await insertScans(inside, scans);
     await announce(
       inside,
       scans.map((scan, index) => scanNotice(openings[index].household, scan, 'scan')),

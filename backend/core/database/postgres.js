@@ -6,6 +6,8 @@ import { PostgresBus } from './postgresBus.js';
 const SCHEMA_LOCK = 7_105_738;
 
 const engine = {
+  name: 'postgres',
+  itemsPerStatement: 128,
   types: { id: 'uuid', bytes: 'bytea' },
   locked: (select) => select.forNoKeyUpdate(),
   unclaimed: (select) => select.forUpdate().skipLocked(),

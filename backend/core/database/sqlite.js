@@ -7,6 +7,9 @@ import { OperatorError } from '../errors.js';
 
 // A write transaction holds the whole database, so there is nothing more to lock.
 const engine = {
+  name: 'sqlite',
+  // Each length is a statement kept in memory, and there is no round trip to save.
+  itemsPerStatement: 16,
   types: { id: 'text', bytes: 'blob' },
   locked: (select) => select,
   unclaimed: (select) => select,
@@ -21,6 +24,8 @@ function openFile({ dataDir, databaseFile }) {
     file.pragma('journal_mode = WAL');
     file.pragma('synchronous = FULL');
     file.pragma('foreign_keys = ON');
+    file.pragma('temp_store = MEMORY');
+    file.pragma('wal_autocheckpoint = 4000');
     return file;
   } catch (error) {
     throw new OperatorError(

@@ -70,10 +70,12 @@ export async function createHttpApp({ settings, log }, authenticate) {
     errorResponseBuilder: (request, { ttl }) => tooMany('requests', ttl),
   });
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
     globalDecompression: false,
     syncThreshold: 64 * 1024,
-    zlibOptions: { level: constants.Z_BEST_SPEED },
+    // Tuned for pages of a few KB, where setting up a large window costs more than compressing.
+    zlibOptions: { level: constants.Z_BEST_SPEED, windowBits: 13, memLevel: 6, chunkSize: 4000 },
+    brotliOptions: { chunkSize: 4000, params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 } },
   });
   await app.register(websocket, { options: { maxPayload: 1024 } });
   return app;

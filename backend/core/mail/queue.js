@@ -10,11 +10,12 @@ const insertMail = precompiledInsert((db, rows) => db.insertInto('mail').values(
  * Queues letters inside the caller's transaction. Letters to one recipient about one `petId` are
  * paced and folded together; `urgent` ones skip the wait.
  */
-export async function queueMail({ db, now, afterCommit, mailer }, letters) {
+export async function queueMail(inside, letters) {
+  const { now, afterCommit, mailer } = inside;
   if (!letters.length) return;
   const at = now();
   await insertMail(
-    db,
+    inside,
     letters.map((letter) => ({
       id: newId(),
       recipientId: letter.recipientId,

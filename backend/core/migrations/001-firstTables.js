@@ -135,7 +135,8 @@ function tables(types) {
     alerts: {
       id: required(types.id),
       recipientId: required(types.id),
-      petId: partOf('pets'),
+      // No foreign key: its index would cost every scan another page written.
+      petId: required(types.id),
       kind: text,
       title: text,
       body: text,
@@ -219,7 +220,7 @@ const INDEXES = {
   caretakers: [['linkId']],
   trusts: [['walkerId']],
   scans: [['petId', 'at', 'id']],
-  alerts: [['recipientId', 'at', 'id'], ['petId']],
+  alerts: [['recipientId', 'at', 'id']],
   mail: [['dueAt'], ['recipientId', 'petId', 'dueAt']],
   lostAlerts: [
     ['petId', 'closedAt'],

@@ -1,12 +1,10 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import formbody from '@fastify/formbody';
-import { Eta } from 'eta';
 import { palette } from '../../../common/palette.js';
 import { refusalFor } from '../http/failures.js';
-import { fill, languages, wordsFor } from '../languages/index.js';
-import { icons } from './icons.js';
+import { wordsFor } from '../languages/index.js';
+import { render } from './templates.js';
 
 const ROOT = new URL('../../../', import.meta.url);
 const read = (path) => readFileSync(new URL(path, ROOT), 'utf8');
@@ -35,26 +33,16 @@ const CONTENT_POLICY = [
   "frame-ancestors 'self'",
 ].join(';');
 
-const eta = new Eta({
-  views: fileURLToPath(new URL('backend', ROOT)),
-  cache: true,
-  rmWhitespace: true,
-});
-
-const everyPage = { style, bootScript, icons, fill, languages: Object.values(languages) };
-
-/** Sends the template at `backend/<name>.eta`, in the request's language unless `words` is given. */
+/** Sends a template inside the layout. `data` has `words` and `title`, and may have `self` and `switchTo`. */
 export function sendPage(reply, name, data) {
-  const words = data.words ?? wordsFor(reply.request);
-  return reply
-    .header('content-security-policy', CONTENT_POLICY)
-    .type('text/html; charset=utf-8')
-    .send(eta.render(`/${name}`, { ...everyPage, words, ...data }));
+  const { words, title, self, switchTo } = data;
+  const html = render('core/pages/layout', { words, title, self, switchTo, style, bootScript, body: render(name, data) });
+  return reply.header('content-security-policy', CONTENT_POLICY).type('text/html; charset=utf-8').send(Buffer.from(html));
 }
 
 /** A page of one heading and sentence, with at most one button that posts back to its address. */
 export const sendNotice = (reply, [title, sentence], more) =>
-  sendPage(reply, 'core/pages/notice', { title, sentence, ...more });
+  sendPage(reply, 'core/pages/notice', { title, sentence, words: wordsFor(reply.request), ...more });
 
 /** Prepares a scope for pages that need no sign-in. A 404 in it shows the notice named `missing`. */
 export async function setUpPages(app, missing) {
