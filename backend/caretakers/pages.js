@@ -64,7 +64,7 @@ function linkPage(app, services) {
     const sendsMail = Boolean(services.settings.smtpUrl);
     return sendPage(reply, 'caretakers/care', {
       ...helpers,
- title: words.care.title,
+      title: words.care.title,
       words,
       link,
       duties,

@@ -1,33 +1,41 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const LARGEST_BATCH = 64;
+/** While one batch waits for the database, the next is being prepared. */
+const BATCHES_AT_ONCE = 2;
+
+// One caller a turn, so that the next batch's queries are not held up behind all their replies.
+async function handOut(calls, results) {
+  for (const [index, call] of calls.entries()) {
+    call.resolve(results[index]);
+    await nextTurn();
+  }
+}
 
 /**
  * Turns `runBatch(items) → results` into a function of one item. Calls that arrive in the same turn
- * of the event loop, or while a batch is running, share a batch, and so one durable commit.
+ * of the event loop, or while batches are running, share a batch, and so one durable commit.
  */
 export function batched(runBatch) {
   const waiting = [];
-  let draining = false;
+  let draining = 0;
 
   async function drain() {
-    draining = true;
-    while (waiting.length) {
-      await nextTurn();
+    draining += 1;
+    for (await nextTurn(); waiting.length; await nextTurn()) {
       const calls = waiting.splice(0, LARGEST_BATCH);
       try {
-        const results = await runBatch(calls.map((call) => call.item));
-        calls.forEach((call, index) => call.resolve(results[index]));
+        handOut(calls, await runBatch(calls.map((call) => call.item)));
       } catch (error) {
         calls.forEach((call) => call.reject(error));
       }
     }
-    draining = false;
+    draining -= 1;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!draining) drain();
+      if (draining < BATCHES_AT_ONCE) drain();
     });
 }

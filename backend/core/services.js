@@ -1,6 +1,13 @@
 import { migrate } from './database/migrate.js';
 import { createLog } from './log.js';
 
+async function withEffects(commit) {
+  const effects = [];
+  const result = await commit((effect) => effects.push(effect));
+  for (const effect of effects) effect();
+  return result;
+}
+
 /**
  * Opens what every domain works with. `transact(work)` hands `work` the same services bound to one
  * transaction, plus `afterCommit(effect)` for what must not happen unless it commits.
@@ -18,15 +25,32 @@ export async function openServices(settings, { now = Date.now, log = createLog()
     bus,
     now,
     log,
-    async transact(work) {
-      const effects = [];
-      const afterCommit = (effect) => effects.push(effect);
-      const result = await db
-        .transaction()
-        .execute((trx) => work({ ...services, db: trx, transact: undefined, afterCommit }));
-      for (const effect of effects) effect();
-      return result;
-    },
+    transact: (work) =>
+      withEffects((afterCommit) =>
+        db
+          .transaction()
+          .execute((trx) =>
+            work({
+              ...services,
+              db: trx,
+              transact: undefined,
+              insert: (query) => trx.executeQuery(query),
+              afterCommit,
+            }),
+          ),
+      ),
+    /** As `transact`, for work that makes only precompiled inserts, which then take one round trip. */
+    insertTogether: (work) =>
+      withEffects(async (afterCommit) => {
+        const queries = [];
+        const result = await work({
+          ...services,
+          insert: (query) => queries.push(query),
+          afterCommit,
+        });
+        await engine.commitInserts(db, queries);
+        return result;
+      }),
     async close() {
       await bus.close();
       await db.destroy();

@@ -19,9 +19,14 @@ async function erasePet(inside, pet) {
   await retireTagsOf(db, pet.id);
   await endCare(inside, pet.id);
   await cancelMail(db, { recipientId: pet.ownerId, petId: pet.id });
-  const cityAlerts = await db.deleteFrom('lostAlerts').where('petId', '=', pet.id).returning('id').execute();
+  const cityAlerts = await db
+    .deleteFrom('lostAlerts')
+    .where('petId', '=', pet.id)
+    .returning('id')
+    .execute();
   await db.deleteFrom('pets').where('id', '=', pet.id).execute();
-  for (const match of [...cityAlerts, { recipientId: pet.ownerId, petId: pet.id }]) await forgetAlerts(db, match);
+  for (const match of [...cityAlerts, { recipientId: pet.ownerId, petId: pet.id }])
+    await forgetAlerts(db, match);
   await dropUnusedPhotos(
     db,
     [pet, ...labels].map((row) => row.photoId),

@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
+import { negotiate } from '@fastify/accept-negotiator';
 import { readTagCode } from '../../common/tagCode.js';
+import { encodings } from '../core/http/compression.js';
 import { refusalFor } from '../core/http/failures.js';
 import { clientAddress, perMinute } from '../core/http/route.js';
 import { languages, wordsFor } from '../core/languages/index.js';
 import { REQUEST_RATES } from '../core/limits.js';
-import { sendNotice, sendPage, setUpPages } from '../core/pages/pages.js';
+import { sendHtml, sendNotice, setUpPages } from '../core/pages/pages.js';
+import { startThread } from '../core/threads.js';
 import { scanByKey } from '../scans/scans.js';
 import { takeMessage, newestReply } from './conversation.js';
 import { publicView } from './publicView.js';
@@ -20,9 +23,22 @@ function serveScriptPerLanguage(app) {
   }
 }
 
+/** Drawing and compressing the page is a third of a scan's work, so another thread does it. */
+function tagPageSender(app) {
+  const thread = startThread(new URL('./pageWorker.js', import.meta.url));
+  app.addHook('onClose', thread.stop);
+  return async (reply, words, data) => {
+    const encoding = negotiate(reply.request.headers['accept-encoding'], encodings) ?? 'identity';
+    const page = await thread.call(words.code, encoding, JSON.stringify(data));
+    if (encoding !== 'identity') reply.header('content-encoding', encoding);
+    return sendHtml(reply, Buffer.from(page.buffer));
+  };
+}
+
 export async function finderPages(app, { services, openTag }) {
   await setUpPages(app, 'inactive');
   serveScriptPerLanguage(app);
+  const sendTagPage = tagPageSender(app);
 
   async function earlierScan({ query }, typedCode) {
     const scan = typeof query.s === 'string' && (await scanByKey(services, query.s));
@@ -66,10 +82,9 @@ export async function finderPages(app, { services, openTag }) {
     const scanKey = earlier ? request.query.s : tag.scanKey;
     const mark = scanKey ? `?s=${scanKey}&` : '?';
     const view = publicView(tag.household, tag.entries, words);
-    return sendPage(reply, 'finder/tag', {
+    return sendTagPage(reply, words, {
       view,
       title: view.pet.name,
-      words,
       scanKey,
       self: request.query.lang ? `${mark}lang=${words.code}` : mark.slice(0, -1),
       switchTo: mark,

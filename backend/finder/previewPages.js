@@ -14,7 +14,14 @@ export async function previewPages(app, { services }) {
     const household = await householdOf(services, await petIdOf(request));
     const words = wordsFor(request);
     const view = await publicViewOf(services, household, words);
-    return sendPage(reply, 'finder/tag', { view, words, title: view.pet.name, isPreview: true, self: '', switchTo: '?' });
+    return sendPage(reply, 'finder/tag', {
+      view,
+      words,
+      title: view.pet.name,
+      isPreview: true,
+      self: '',
+      switchTo: '?',
+    });
   });
 
   app.get('/preview/:token/:code.pdf', async (request, reply) => {

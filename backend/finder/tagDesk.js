@@ -22,7 +22,10 @@ async function readTags(services, codes) {
     rows.map((row) => row.id),
   );
   const tags = new Map(
-    rows.map((row) => [row.code, { code: row.code, household: toHousehold(row, services.now()), entries }]),
+    rows.map((row) => [
+      row.code,
+      { code: row.code, household: toHousehold(row, services.now()), entries },
+    ]),
   );
   return codes.map((code) => tags.get(code));
 }

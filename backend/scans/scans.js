@@ -40,7 +40,7 @@ export function scanNotice({ pet, guardians }, scan, event) {
 
 /** Stores a scan and its alerts for each `{code, household}`, in one commit. Returns their keys. */
 export const recordScans = (services, openings) =>
-  services.transact(async (inside) => {
+  services.insertTogether(async (inside) => {
     const at = inside.now();
     const scans = openings.map(({ code, household }) => ({
       id: newId(),

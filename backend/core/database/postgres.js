@@ -1,17 +1,31 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
 import { PostgresBus } from './postgresBus.js';
 
 const SCHEMA_LOCK = 7_105_738;
 
+/** Joins inserts into one statement, which commits or fails as a whole. */
+function commitInserts(db, queries) {
+  const parameters = [];
+  const steps = queries.map((query, index) => {
+    const renumbered = query.sql.replace(
+      /\$(\d+)/g,
+      (slot, number) => `$${Number(number) + parameters.length}`,
+    );
+    parameters.push(...query.parameters);
+    return `step${index} as (${renumbered})`;
+  });
+  return db.executeQuery(CompiledQuery.raw(`with ${steps.join()} select`, parameters));
+}
+
 const engine = {
   name: 'postgres',
-  itemsPerStatement: 128,
   types: { id: 'uuid', bytes: 'bytea' },
   locked: (select) => select.forNoKeyUpdate(),
   unclaimed: (select) => select.forUpdate().skipLocked(),
   lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
+  commitInserts,
   isConstraintError: (error) => /^(23|40P01)/.test(error.code),
 };
 

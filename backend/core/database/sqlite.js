@@ -1,50 +1,31 @@
 import { mkdirSync } from 'node:fs';
-import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { LocalBus } from '../bus.js';
 import { OperatorError } from '../errors.js';
+import { SqliteThreadDriver } from './sqliteDriver.js';
 
 // A write transaction holds the whole database, so there is nothing more to lock.
-const engine = {
+const engineOn = (driver) => ({
   name: 'sqlite',
-  // Each length is a statement kept in memory, and there is no round trip to save.
-  itemsPerStatement: 16,
   types: { id: 'text', bytes: 'blob' },
   locked: (select) => select,
   unclaimed: (select) => select,
   lockSchema: async () => {},
   isConstraintError: (error) => error.code?.startsWith('SQLITE_CONSTRAINT'),
-};
+  commitInserts: (db, queries) => driver.commitAll(queries),
+});
 
-function openFile({ dataDir, databaseFile }) {
+export async function openDatabase({ dataDir, databaseFile }) {
+  const driver = new SqliteThreadDriver();
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    const file = new Database(databaseFile, { timeout: 3000 });
-    file.pragma('journal_mode = WAL');
-    file.pragma('synchronous = FULL');
-    file.pragma('foreign_keys = ON');
-    file.pragma('temp_store = MEMORY');
-    file.pragma('wal_autocheckpoint = 4000');
-    return file;
+    await driver.open(databaseFile);
   } catch (error) {
+    await driver.destroy();
     throw new OperatorError(
       `The database in DATA_DIR (${dataDir}) did not open: ${error.message}.`,
     );
   }
-}
-
-export function openDatabase(settings) {
-  const file = openFile(settings);
-  const statements = new LRUCache({
-    max: 600,
-    // A deferred transaction fails at once if another process writes first; an immediate one waits.
-    memoMethod: (sql) => file.prepare(sql === 'begin' ? 'begin immediate' : sql),
-  });
-  const database = { prepare: (sql) => statements.memo(sql), close: () => file.close() };
-  return {
-    db: new Kysely({ dialect: new SqliteDialect({ database }) }),
-    engine,
-    bus: new LocalBus(),
-  };
+  const dialect = Object.assign(new SqliteDialect({}), { createDriver: () => driver });
+  return { db: new Kysely({ dialect }), engine: engineOn(driver), bus: new LocalBus() };
 }

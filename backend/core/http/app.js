@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
@@ -6,6 +5,7 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { Refusal, tooMany } from '../errors.js';
 import { CAPS, REQUEST_RATES } from '../limits.js';
+import * as compression from './compression.js';
 import { sendJsonFailure } from './failures.js';
 import { perMinute } from './route.js';
 
@@ -70,12 +70,9 @@ export async function createHttpApp({ settings, log }, authenticate) {
     errorResponseBuilder: (request, { ttl }) => tooMany('requests', ttl),
   });
   await app.register(compress, {
-    encodings: ['br', 'gzip'],
+    ...compression,
     globalDecompression: false,
     syncThreshold: 64 * 1024,
-    // Tuned for pages of a few KB, where setting up a large window costs more than compressing.
-    zlibOptions: { level: constants.Z_BEST_SPEED, windowBits: 13, memLevel: 6, chunkSize: 4000 },
-    brotliOptions: { chunkSize: 4000, params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 } },
   });
   await app.register(websocket, { options: { maxPayload: 1024 } });
   return app;

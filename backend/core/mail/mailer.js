@@ -1,7 +1,11 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../../../common/time.js';
 import { CLAIM_MS, claimBundle, finishBundle, fold, holdBundle, retryBundle } from './bundles.js';
 import { MAIL_CONNECTIONS, openTransport } from './transport.js';
+
+// Past this many letters a second, sending slows down so that it never delays a finder's page.
+const SWAMPED_RATE = 300;
+const SWAMPED_PAUSE_MS = 400;
 
 /**
  * Sends queued mail. A letter leaves the queue only once the mail server has taken it, so a crash
@@ -13,6 +17,8 @@ export function startMailer(services, show) {
   const lanes = new Set();
   const report = (err) => log.error({ err }, 'The mail queue could not be read or written');
   let stopped = false;
+  let isSwamped = false;
+  let queuedThisSecond = 0;
 
   async function deliver(letters) {
     const keepClaim = setInterval(() => holdBundle(services, letters).catch(report), CLAIM_MS / 3);
@@ -33,8 +39,8 @@ export function startMailer(services, show) {
   }
 
   async function work() {
-    // Yielding before each letter lets waiting requests go first.
-    for (await nextTurn(); !stopped; await nextTurn()) {
+    while (!stopped) {
+      if (isSwamped) await sleep(SWAMPED_PAUSE_MS);
       const letters = await claimBundle(services);
       if (!letters) return;
       if (!letters.length) continue;
@@ -51,11 +57,19 @@ export function startMailer(services, show) {
     lanes.add(lane);
   }
 
-  const poll = setInterval(wake, SECOND);
+  const poll = setInterval(() => {
+    isSwamped = queuedThisSecond > SWAMPED_RATE;
+    queuedThisSecond = 0;
+    wake();
+  }, SECOND);
   wake();
 
   return {
-    wake,
+    noteQueued(count) {
+      queuedThisSecond += count;
+      isSwamped ||= queuedThisSecond > SWAMPED_RATE;
+      wake();
+    },
     async stop() {
       stopped = true;
       clearInterval(poll);

@@ -29,7 +29,7 @@ export async function queueMail(inside, letters) {
       expiresAt: Math.min(at + GIVE_UP_MS, letter.expiresAt ?? Infinity),
     })),
   );
-  afterCommit(mailer.wake);
+  afterCommit(() => mailer.noteQueued(letters.length));
 }
 
 /** Drops the unsent letters that match `{recipientId, petId}`, or either alone. */
