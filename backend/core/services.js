@@ -27,17 +27,15 @@ export async function openServices(settings, { now = Date.now, log = createLog()
     log,
     transact: (work) =>
       withEffects((afterCommit) =>
-        db
-          .transaction()
-          .execute((trx) =>
-            work({
-              ...services,
-              db: trx,
-              transact: undefined,
-              insert: (query) => trx.executeQuery(query),
-              afterCommit,
-            }),
-          ),
+        db.transaction().execute((trx) =>
+          work({
+            ...services,
+            db: trx,
+            transact: undefined,
+            insert: (query) => trx.executeQuery(query),
+            afterCommit,
+          }),
+        ),
       ),
     /** As `transact`, for work that makes only precompiled inserts, which then take one round trip. */
     insertTogether: (work) =>

@@ -8,7 +8,7 @@ const PRAGMAS = [
   'foreign_keys = ON',
   'temp_store = MEMORY',
   'wal_autocheckpoint = 4000',
-  'cache_size = -8000',
+  'cache_size = -28000',
 ];
 
 let file;

@@ -3,6 +3,9 @@ import { countUse } from '../limits.js';
 
 export const CLAIM_MS = 15 * SECOND;
 const MOST_LETTERS_PER_MAIL = 200;
+// Folding looks only this far down the queue, so that queuing needs no index by recipient.
+// Letters that were put off fall due together, and so stand side by side.
+const FOLDING_REACH = 500;
 
 const free = ({ db, now }) =>
   db
@@ -18,6 +21,19 @@ const idsOf = (letters) => letters.map((letter) => letter.id);
 
 const change = (db, letters, columns) =>
   db.updateTable('mail').set(columns).where('id', 'in', idsOf(letters)).execute();
+
+function idsInThread(db, { recipientId, petId, dueAt }) {
+  const next = db
+    .selectFrom('mail')
+    .select(['id', 'recipientId', 'petId'])
+    .where('dueAt', '>=', dueAt)
+    .orderBy('dueAt')
+    .limit(FOLDING_REACH);
+  return db
+    .selectFrom(next.as('next'))
+    .select('id')
+    .where((where) => where.and({ recipientId, petId }));
+}
 
 /** One mail a minute about a pet, and urgent news at once up to its hourly quota. */
 async function waitBefore(inside, { recipientId, petId, urgent, attempts, claimedUntil }) {
@@ -42,8 +58,7 @@ export async function claimBundle(services) {
     if (first.petId) {
       const waitMs = await waitBefore(inside, first);
       const rest = free(inside)
-        .where('recipientId', '=', first.recipientId)
-        .where('petId', '=', first.petId)
+        .where('id', 'in', idsInThread(db, first))
         .where('id', '<>', first.id)
         .$if(waitMs > 0, (held) =>
           held.where('dueAt', '<=', now()).where('urgent', '<=', first.urgent),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { DAY } from '../../../common/time.js';
 import { precompiledInsert } from '../database/precompiled.js';
 import { newId } from '../secrets.js';
@@ -51,7 +52,7 @@ export async function isMailFailing(db, recipientId) {
     .selectFrom('mail')
     .select('id')
     .where('recipientId', '=', recipientId)
-    .where('attempts', '>', 0)
+    .where(sql`attempts > 0`)
     .limit(1)
     .executeTakeFirst();
   return Boolean(stuck);

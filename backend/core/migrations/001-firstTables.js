@@ -221,7 +221,7 @@ const INDEXES = {
   trusts: [['walkerId']],
   scans: [['petId', 'at', 'id']],
   alerts: [['recipientId', 'at', 'id']],
-  mail: [['dueAt'], ['recipientId', 'petId', 'dueAt']],
+  mail: [['dueAt']],
   lostAlerts: [
     ['petId', 'closedAt'],
     ['cityKey', 'closedAt'],
@@ -265,6 +265,12 @@ export async function firstTables(db, { types }) {
     for (const on of SPARSE_INDEXES[name] ?? [])
       await index([on]).where(on, 'is not', null).execute();
   }
+  await db.schema
+    .createIndex('mail_failing')
+    .on('mail')
+    .column('recipientId')
+    .where(sql`attempts > 0`)
+    .execute();
   await db.schema
     .createIndex('walks_forOthers')
     .on('walks')
