@@ -20,7 +20,8 @@ const storeAlerts = precompiledInsert((db, rows) =>
 export const pushData = ({ id, kind, petId, version }) => ({ id, kind, petId, version });
 
 /** Whether the sender accepted it. A sender that throws has not. */
-export async function sendPush({ push, log }, token, { title, body }, data) {
+export async function sendPush({ push, log, mailer }, token, { title, body }, data) {
+  mailer.noteAlert();
   try {
     return Boolean(token) && (await push.send(token, title, body, data)) === 'accepted';
   } catch (err) {

@@ -1,8 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const LARGEST_BATCH = 64;
-/** While one batch waits for the database, the next is being prepared. */
-const BATCHES_AT_ONCE = 2;
 
 // One caller a turn, so that the next batch's queries are not held up behind all their replies.
 async function handOut(calls, results) {
@@ -14,14 +12,14 @@ async function handOut(calls, results) {
 
 /**
  * Turns `runBatch(items) → results` into a function of one item. Calls that arrive in the same turn
- * of the event loop, or while batches are running, share a batch, and so one durable commit.
+ * of the event loop, or while a batch is running, share a batch, and so one durable commit.
  */
 export function batched(runBatch) {
   const waiting = [];
-  let draining = 0;
+  let draining = false;
 
   async function drain() {
-    draining += 1;
+    draining = true;
     for (await nextTurn(); waiting.length; await nextTurn()) {
       const calls = waiting.splice(0, LARGEST_BATCH);
       try {
@@ -30,12 +28,12 @@ export function batched(runBatch) {
         calls.forEach((call) => call.reject(error));
       }
     }
-    draining -= 1;
+    draining = false;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (draining < BATCHES_AT_ONCE) drain();
+      if (!draining) drain();
     });
 }

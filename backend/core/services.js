@@ -8,6 +8,15 @@ async function withEffects(commit) {
   return result;
 }
 
+/** As `transact`, for work that makes only precompiled inserts, which then take one round trip. */
+export const insertTogether = (services, work) =>
+  withEffects(async (afterCommit) => {
+    const queries = [];
+    const result = await work({ ...services, insert: (query) => queries.push(query), afterCommit });
+    await services.db.executeQuery(services.engine.joinInserts(queries));
+    return result;
+  });
+
 /**
  * Opens what every domain works with. `transact(work)` hands `work` the same services bound to one
  * transaction, plus `afterCommit(effect)` for what must not happen unless it commits.
@@ -37,18 +46,6 @@ export async function openServices(settings, { now = Date.now, log = createLog()
           }),
         ),
       ),
-    /** As `transact`, for work that makes only precompiled inserts, which then take one round trip. */
-    insertTogether: (work) =>
-      withEffects(async (afterCommit) => {
-        const queries = [];
-        const result = await work({
-          ...services,
-          insert: (query) => queries.push(query),
-          afterCommit,
-        });
-        await engine.commitInserts(db, queries);
-        return result;
-      }),
     async close() {
       await bus.close();
       await db.destroy();

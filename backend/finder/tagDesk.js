@@ -58,7 +58,10 @@ async function openTags(services, openings) {
 
 /** Returns `open(typedCode, address, {isScan})`, which gives `{code, household, entries, scanKey}`. */
 export function tagDesk(services) {
-  const openTag = batched((openings) => openTags(services, openings));
+  // One connection for the whole batch, so that it waits behind other work only once.
+  const openTag = batched((openings) =>
+    services.db.connection().execute((db) => openTags({ ...services, db }, openings)),
+  );
   // Honest scans never touch the counters: an address is checked only once it has guessed too often.
   const slowed = new LRUCache({ max: 20_000 });
 

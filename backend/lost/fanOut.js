@@ -5,7 +5,7 @@ import { wordAlert } from '../alerts/wording.js';
 import { lockRow, rowById, updateRow } from '../core/database/rows.js';
 
 /** Small enough that a scan never waits long behind one chunk. */
-const CHUNK = 300;
+const CHUNK = 700;
 
 /** The columns of `alerts` that all of a city alert's recipients share. */
 const alertColumns = ({ id, kind, city, sentAt }, pet) => ({

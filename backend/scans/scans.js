@@ -5,6 +5,7 @@ import { precompiledInsert } from '../core/database/precompiled.js';
 import { lockRow, readPage, rowById } from '../core/database/rows.js';
 import { found, Refusal } from '../core/errors.js';
 import { digest, newId, newSecret } from '../core/secrets.js';
+import { insertTogether } from '../core/services.js';
 import { ownedPet } from '../pets/access.js';
 
 const SCAN_KEY_MS = 12 * HOUR;
@@ -40,7 +41,7 @@ export function scanNotice({ pet, guardians }, scan, event) {
 
 /** Stores a scan and its alerts for each `{code, household}`, in one commit. Returns their keys. */
 export const recordScans = (services, openings) =>
-  services.insertTogether(async (inside) => {
+  insertTogether(services, async (inside) => {
     const at = inside.now();
     const scans = openings.map(({ code, household }) => ({
       id: newId(),

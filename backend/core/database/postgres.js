@@ -6,7 +6,7 @@ import { PostgresBus } from './postgresBus.js';
 const SCHEMA_LOCK = 7_105_738;
 
 /** Joins inserts into one statement, which commits or fails as a whole. */
-function commitInserts(db, queries) {
+function joinInserts(queries) {
   const parameters = [];
   const steps = queries.map((query, index) => {
     const renumbered = query.sql.replace(
@@ -16,7 +16,7 @@ function commitInserts(db, queries) {
     parameters.push(...query.parameters);
     return `step${index} as (${renumbered})`;
   });
-  return db.executeQuery(CompiledQuery.raw(`with ${steps.join()} select`, parameters));
+  return CompiledQuery.raw(`with ${steps.join()} select`, parameters);
 }
 
 const engine = {
@@ -25,7 +25,7 @@ const engine = {
   locked: (select) => select.forNoKeyUpdate(),
   unclaimed: (select) => select.forUpdate().skipLocked(),
   lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
-  commitInserts,
+  joinInserts,
   isConstraintError: (error) => /^(23|40P01)/.test(error.code),
 };
 

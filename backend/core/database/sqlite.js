@@ -2,18 +2,18 @@ import { mkdirSync } from 'node:fs';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LocalBus } from '../bus.js';
 import { OperatorError } from '../errors.js';
-import { SqliteThreadDriver } from './sqliteDriver.js';
+import { asOneTransaction, SqliteThreadDriver } from './sqliteDriver.js';
 
 // A write transaction holds the whole database, so there is nothing more to lock.
-const engineOn = (driver) => ({
+const engine = {
   name: 'sqlite',
   types: { id: 'text', bytes: 'blob' },
   locked: (select) => select,
   unclaimed: (select) => select,
   lockSchema: async () => {},
   isConstraintError: (error) => error.code?.startsWith('SQLITE_CONSTRAINT'),
-  commitInserts: (db, queries) => driver.commitAll(queries),
-});
+  joinInserts: asOneTransaction,
+};
 
 export async function openDatabase({ dataDir, databaseFile }) {
   const driver = new SqliteThreadDriver();
@@ -27,5 +27,5 @@ export async function openDatabase({ dataDir, databaseFile }) {
     );
   }
   const dialect = Object.assign(new SqliteDialect({}), { createDriver: () => driver });
-  return { db: new Kysely({ dialect }), engine: engineOn(driver), bus: new LocalBus() };
+  return { db: new Kysely({ dialect }), engine, bus: new LocalBus() };
 }

@@ -9,6 +9,11 @@ function toRow(columns, values) {
   return row;
 }
 
+export const asOneTransaction = (queries) => ({
+  ...queries[0],
+  steps: queries.map(({ sql, parameters }) => [sql, parameters]),
+});
+
 /** A Kysely driver that keeps SQLite on its own thread, so pages go out while a commit waits for the disk. */
 export class SqliteThreadDriver {
   #inTurn = pLimit(1);
@@ -17,18 +22,11 @@ export class SqliteThreadDriver {
 
   open = (path) => this.#thread.call('open', path);
 
-  async executeQuery({ sql, parameters = [] }) {
-    const { columns, rows = [], changes = 0 } = await this.#thread.call('execute', sql, parameters);
+  async executeQuery({ sql, parameters = [], steps }) {
+    const call = steps ? ['commitAll', steps] : ['execute', sql, parameters];
+    const { columns, rows = [], changes = 0 } = await this.#thread.call(...call);
     return { rows: rows.map((values) => toRow(columns, values)), numAffectedRows: BigInt(changes) };
   }
-
-  commitAll = (queries) =>
-    this.#inTurn(() =>
-      this.#thread.call(
-        'commitAll',
-        queries.map(({ sql, parameters }) => [sql, parameters]),
-      ),
-    );
 
   async init() {}
 

@@ -32,6 +32,7 @@ const ACTIONS = {
 
   commitAll(queries) {
     file.transaction(() => queries.forEach((query) => ACTIONS.execute(...query))).immediate();
+    return {};
   },
 
   close() {

@@ -12,5 +12,5 @@ export const zlibOptions = {
 
 export const brotliOptions = {
   chunkSize: 4000,
-  params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 },
+  params: { [constants.BROTLI_PARAM_QUALITY]: 0, [constants.BROTLI_PARAM_LGWIN]: 16 },
 };

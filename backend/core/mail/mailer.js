@@ -3,7 +3,7 @@ import { SECOND } from '../../../common/time.js';
 import { CLAIM_MS, claimBundle, finishBundle, fold, holdBundle, retryBundle } from './bundles.js';
 import { MAIL_CONNECTIONS, openTransport } from './transport.js';
 
-// Past this many letters a second, sending slows down so that it never delays a finder's page.
+// Past this many alerts a second, mail slows down so that it never delays a page or a push.
 const SWAMPED_RATE = 300;
 const SWAMPED_PAUSE_MS = 400;
 
@@ -18,7 +18,7 @@ export function startMailer(services, show) {
   const report = (err) => log.error({ err }, 'The mail queue could not be read or written');
   let stopped = false;
   let isSwamped = false;
-  let queuedThisSecond = 0;
+  let alertsThisSecond = 0;
 
   async function deliver(letters) {
     const keepClaim = setInterval(() => holdBundle(services, letters).catch(report), CLAIM_MS / 3);
@@ -58,17 +58,17 @@ export function startMailer(services, show) {
   }
 
   const poll = setInterval(() => {
-    isSwamped = queuedThisSecond > SWAMPED_RATE;
-    queuedThisSecond = 0;
+    isSwamped = alertsThisSecond > SWAMPED_RATE;
+    alertsThisSecond = 0;
     wake();
   }, SECOND);
   wake();
 
   return {
-    noteQueued(count) {
-      queuedThisSecond += count;
-      isSwamped ||= queuedThisSecond > SWAMPED_RATE;
-      wake();
+    wake,
+    noteAlert() {
+      alertsThisSecond += 1;
+      isSwamped ||= alertsThisSecond > SWAMPED_RATE;
     },
     async stop() {
       stopped = true;

@@ -30,7 +30,7 @@ export async function queueMail(inside, letters) {
       expiresAt: Math.min(at + GIVE_UP_MS, letter.expiresAt ?? Infinity),
     })),
   );
-  afterCommit(() => mailer.noteQueued(letters.length));
+  afterCommit(mailer.wake);
 }
 
 /** Drops the unsent letters that match `{recipientId, petId}`, or either alone. */
