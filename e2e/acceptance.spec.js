@@ -227,7 +227,7 @@ test('11. conversion waits for the flag, then 200 points add 2.00', async ({ wor
   await sees(page, 'Redemption not open yet');
   await expect(button(page, 'Convert to credit')).toBeDisabled();
   await setRedemption(world.db, true);
-  await page.reload();
+  for (const name of ['Home', 'Points']) await tab(page, name).click();
   await fillIn(page, { 'Points to convert': '200' });
   await press(page, 'Convert to credit');
   await sees(page, 'Store credit: 2.00');

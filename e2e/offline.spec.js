@@ -74,6 +74,24 @@ test('a refused edit shows its reason and blocks nothing', async ({ world, visit
   await sees(page, 'Nothing is waiting');
 });
 
+test('a refused edit that a later one replaces cannot come back to undo it', async ({
+  world,
+  visit,
+}) => {
+  const { owner, pet } = await world.taggedPet();
+  const page = await openThenGoOffline(visit, owner);
+  await rename(page, 'Luna', 'Lola');
+  await rename(page, 'Lola', 'Max');
+  await page.route(
+    `**/${pet.id}`,
+    (route) => route.fulfill({ status: 429, json: { error: 'Too many requests.' } }),
+    { times: 1 },
+  );
+  await page.context().setOffline(false);
+  await expect.poll(() => namesOf(owner)).toEqual(['Max']);
+  await expect(words(page, /could not be saved|waiting to send/i)).toHaveCount(0);
+});
+
 test('a 401 keeps the queue for that account, and never sends it as another', async ({
   world,
   visit,

@@ -6,7 +6,7 @@ import { contactLinks, publicViewOf } from '../finder/publicView.js';
 import { reportSlippedFromCare } from '../lost/lostAlerts.js';
 import { householdOf } from '../pets/household.js';
 import { replyToFinder } from '../scans/replies.js';
-import { scansOf } from '../scans/scans.js';
+import { presentScan, SCAN_KEY_MS } from '../scans/scans.js';
 
 const MOST_EVENTS_SHOWN = 30;
 const MOST_MISSED_SHOWN = 3;
@@ -58,8 +58,31 @@ export async function noteOpening(services, link, language) {
   });
 }
 
-async function eventsSince(services, petId, since) {
-  const { items: scans } = await scansOf(services, petId, { limit: MOST_EVENTS_SHOWN }, since);
+/** The period's scans, and any from just before it whose finder has had news since. */
+const scansOfDuty = (db, { petId, linkId, startsAt }) =>
+  db
+    .selectFrom('scans')
+    .selectAll()
+    .where('petId', '=', petId)
+    .where('at', '>=', startsAt - SCAN_KEY_MS)
+    .where((where) =>
+      where('at', '>=', startsAt).or(
+        'id',
+        'in',
+        db
+          .selectFrom('alerts')
+          .select('id')
+          .where('recipientId', '=', linkId)
+          .where('alerts.at', '>=', startsAt),
+      ),
+    );
+
+async function eventsOf(services, duty) {
+  const { petId, startsAt: since } = duty;
+  const scans = await scansOfDuty(services.db, duty)
+    .orderBy('at', 'desc')
+    .limit(MOST_EVENTS_SHOWN)
+    .execute();
   const sightings = await services.db
     .selectFrom('sightings')
     .selectAll()
@@ -69,17 +92,14 @@ async function eventsSince(services, petId, since) {
     .limit(MOST_EVENTS_SHOWN)
     .execute();
   return [
-    ...scans.map((scan) => ({ ...scan, kind: 'scan' })),
+    ...scans.map((scan) => ({ ...presentScan(scan, services.now()), kind: 'scan' })),
     ...sightings.map((sighting) => ({ ...sighting, kind: 'sighting', replies: [] })),
   ].sort((a, b) => b.at - a.at);
 }
 
 /** What the caretaker may see of one pet: before the period, only the pet and the dates. */
-export async function describeDuty(
-  services,
-  { petId, phase, startsOn, endsOn, timeZone, startsAt },
-  words,
-) {
+export async function describeDuty(services, duty, words) {
+  const { petId, phase, startsOn, endsOn, timeZone } = duty;
   const household = await householdOf(services, petId);
   const { pet, medical } = await publicViewOf(services, household, words);
   const { name, species, breed, photoUrl } = pet;
@@ -98,7 +118,7 @@ export async function describeDuty(
     pet,
     medical,
     owner: contactLinks(phone, whatsapp, ''),
-    events: await eventsSince(services, petId, startsAt),
+    events: await eventsOf(services, duty),
   };
 }
 
@@ -120,7 +140,10 @@ const activeDuty = (link, petId) =>
 export async function replyAsCaretaker(services, link, scanId, reply) {
   const scan = await rowById(services.db, 'scans', scanId);
   const duty = scan && activeDuty(link, scan.petId);
-  found(duty && scan.at >= duty.startsAt, 'scan');
+  found(
+    duty && (await scansOfDuty(services.db, duty).where('id', '=', scanId).executeTakeFirst()),
+    'scan',
+  );
   await replyToFinder(services, scanId, { by: 'caretaker', name: duty.name }, reply);
 }
 

@@ -97,6 +97,11 @@ export const saveCaretaker = (services, owner, petId, input) =>
     const { number: phone, problem } = readPhone(input.phone, owner.country);
     if (problem) throw invalid('phone', problem);
     const linkId = before?.phone === phone ? before.linkId : await newLinkId(inside.db);
+    // A new number for the same person is a correction, so the old link must lose all its pets.
+    if (before?.name === input.name && before.phone !== phone) {
+      for (const each of await caretakersOn(inside.db, before.linkId))
+        await putInCare(inside, { ...each, linkId, phone });
+    }
     await putInCare(inside, {
       ...input,
       petId,

@@ -14,12 +14,12 @@ async function handOut(calls, results) {
  * Turns `runBatch(items) → results` into a function of one item. Calls that arrive in the same turn
  * of the event loop, or while a batch is running, share a batch, and so one durable commit.
  */
-export function batched(runBatch) {
+export function batched(batchesAtOnce, runBatch) {
   const waiting = [];
-  let draining = false;
+  let draining = 0;
 
   async function drain() {
-    draining = true;
+    draining += 1;
     for (await nextTurn(); waiting.length; await nextTurn()) {
       const calls = waiting.splice(0, LARGEST_BATCH);
       try {
@@ -28,12 +28,12 @@ export function batched(runBatch) {
         calls.forEach((call) => call.reject(error));
       }
     }
-    draining = false;
+    draining -= 1;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!draining) drain();
+      if (draining < batchesAtOnce) drain();
     });
 }

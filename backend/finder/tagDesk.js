@@ -59,7 +59,7 @@ async function openTags(services, openings) {
 /** Returns `open(typedCode, address, {isScan})`, which gives `{code, household, entries, scanKey}`. */
 export function tagDesk(services) {
   // One connection for the whole batch, so that it waits behind other work only once.
-  const openTag = batched((openings) =>
+  const openTag = batched(services.engine.writersAtOnce, (openings) =>
     services.db.connection().execute((db) => openTags({ ...services, db }, openings)),
   );
   // Honest scans never touch the counters: an address is checked only once it has guessed too often.

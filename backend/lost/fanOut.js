@@ -8,18 +8,17 @@ import { lockRow, rowById, updateRow } from '../core/database/rows.js';
 const CHUNK = 700;
 
 /** The columns of `alerts` that all of a city alert's recipients share. */
-const alertColumns = ({ id, kind, city, sentAt }, pet) => ({
+const alertColumns = ({ id, kind, city }, pet) => ({
   id,
   kind,
   petId: pet.id,
   version: 1,
-  at: sentAt,
   ...wordAlert('en', { event: kind === 'lost' ? 'cityLost' : 'citySlipped', pet, city }),
 });
 
 /** Stores the alert for those of `people` that it is meant for and who do not have it yet. */
-function storeFor(db, people, alert, pet) {
-  const columns = alertColumns(alert, pet);
+function storeFor(db, people, alert, pet, at = alert.sentAt) {
+  const columns = { ...alertColumns(alert, pet), at };
   const audience = people
     .select(({ val }) => [
       'users.id',
@@ -50,7 +49,13 @@ async function storeChunk(inside, alertId) {
     .where('users.id', '>', alert.sendingAfter);
   const people = await remaining.select(['id', 'pushToken']).orderBy('id').limit(CHUNK).execute();
   const lastId = people.at(-1)?.id ?? alert.sendingAfter;
-  const stored = await storeFor(db, remaining.where('users.id', '<=', lastId), alert, pet);
+  const stored = await storeFor(
+    db,
+    remaining.where('users.id', '<=', lastId),
+    alert,
+    pet,
+    inside.now(),
+  );
   const alerted = new Set(stored.map((row) => row.recipientId));
   const tokens = people
     .filter(({ id, pushToken }) => pushToken && alerted.has(id))

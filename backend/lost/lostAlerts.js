@@ -8,7 +8,7 @@ import { found, invalid, Refusal } from '../core/errors.js';
 import { spend } from '../core/limits.js';
 import { newId } from '../core/secrets.js';
 import { handlesPet, lockHandledPet, lockOwnedPet } from '../pets/access.js';
-import { householdOf } from '../pets/household.js';
+import { householdOf, watchersOf } from '../pets/household.js';
 import { photoUrlOf } from '../photos/photos.js';
 import { finishSending } from './fanOut.js';
 
@@ -46,6 +46,7 @@ async function openAlert(inside, pet, { kind, city, reporterId }) {
   const alert = current
     ? await updateRow(db, 'lostAlerts', current.id, sending)
     : await insertRow(db, 'lostAlerts', { ...sending, id: newId(), petId: pet.id, cityKey: key });
+  signalChange(inside, await watchersOf(inside, await householdOf(inside, pet.id)));
   return { alert, isNew: true };
 }
 
@@ -61,7 +62,6 @@ export const reportLost = (services, owner, petId, city = owner.city) =>
     refuseIfSuspended(owner);
     if (!city) throw invalid('city', 'Set your city');
     const { alert } = await openAlert(inside, pet, { kind: 'lost', city, reporterId: owner.id });
-    signalChange(inside, (await householdOf(inside, petId)).guardians);
     return alert;
   });
 
@@ -105,16 +105,6 @@ export const markFound = (services, ownerId, petId) =>
     signalChange(inside, await watchersOf(inside, await householdOf(inside, petId)));
     return updateRow(inside.db, 'pets', petId, { status: 'safe', lostAt: null, lostCity: null });
   });
-
-/** Everyone who may be looking at the live map. */
-export async function watchersOf({ db }, { pet, guardians }) {
-  const walkers = await db
-    .selectFrom('trusts')
-    .select('walkerId as id')
-    .where('petId', '=', pet.id)
-    .execute();
-  return [...guardians, ...walkers];
-}
 
 export function withdrawAlertsOf(inside, userId) {
   const ownPets = inside.db.selectFrom('pets').select('id').where('ownerId', '=', userId);

@@ -6,10 +6,10 @@ import { conflict, found, invalid } from '../core/errors.js';
 import { spend } from '../core/limits.js';
 import { newId } from '../core/secrets.js';
 import { handledPet, handlesPet } from '../pets/access.js';
-import { householdOf } from '../pets/household.js';
+import { householdOf, watchersOf } from '../pets/household.js';
 import { addPoints } from '../points/ledger.js';
 import { presentScan } from '../scans/scans.js';
-import { refuseIfSuspended, watchersOf } from './lostAlerts.js';
+import { refuseIfSuspended } from './lostAlerts.js';
 
 /** Only someone whom an open alert reached, or who looks after the pet, may report seeing it. */
 async function refuseUnlessSearching(db, reporterId, pet) {

@@ -62,3 +62,12 @@ export async function householdOf({ db, now }, petId) {
     .executeTakeFirst();
   return toHousehold(found(row, 'pet'), now());
 }
+
+export const walkersOf = (db, petId) =>
+  db.selectFrom('trusts').select('walkerId as id').where('petId', '=', petId).execute();
+
+/** Everyone who may be looking at the live map. */
+export const watchersOf = async ({ db }, { pet, guardians }) => [
+  ...guardians,
+  ...(await walkersOf(db, pet.id)),
+];

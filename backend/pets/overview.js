@@ -37,11 +37,12 @@ function latestScans(db, pets) {
     .execute();
 }
 
-/** Adds each pet's photo address and its newest open lost alert. */
+/** Adds each pet's photo address and its newest open alert, a lost one before a slipped one. */
 export async function withLostAlerts(db, pets) {
   if (!pets.length) return [];
   const open = await ofPets(db, 'lostAlerts', pets)
     .where('closedAt', 'is', null)
+    .orderBy('kind')
     .orderBy('sentAt', 'desc')
     .orderBy('id', 'desc')
     .execute();

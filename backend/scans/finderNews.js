@@ -5,7 +5,7 @@ import { signalChange } from '../core/bus.js';
 import { rowById, updateRow } from '../core/database/rows.js';
 import { conflict, invalid } from '../core/errors.js';
 import { CAPS } from '../core/limits.js';
-import { householdOf } from '../pets/household.js';
+import { householdOf, walkersOf } from '../pets/household.js';
 import { lockScanByKey, messagesOf, pageExpired, scanNotice } from './scans.js';
 
 const MOVE_M = 50;
@@ -16,20 +16,24 @@ const withScan = (services, scanKey, work) =>
     const scan = await lockScanByKey(inside, scanKey);
     const tag = inside.db.selectFrom('tags').select('state').where('code', '=', scan.tagCode);
     if ((await tag.executeTakeFirst()).state !== 'active') throw pageExpired();
-    return work(inside, scan, await householdOf(inside, scan.petId));
+    const household = await householdOf(inside, scan.petId);
+    if (household.pet.status === 'lost')
+      signalChange(inside, await walkersOf(inside.db, scan.petId));
+    return work(inside, scan, household);
   });
 
 function judgeFix(scan, fix) {
   if (scan.lat === null) return 'first';
+  const shift = metresBetween(scan, fix);
+  if (scan.accuracyM !== null && fix.accuracyM > scan.accuracyM && shift <= fix.accuracyM)
+    return 'blurrier';
   const announced = { lat: scan.announcedLat, lng: scan.announcedLng };
   if (metresBetween(announced, fix) < MOVE_M || scan.announcedMoves >= CAPS.announcedMovesPerScan) {
     return 'minor';
   }
   // A sharper fix whose circle touches the last one's is the same place, seen better.
   const isSharper = fix.accuracyM !== null && fix.accuracyM < scan.accuracyM;
-  return isSharper && metresBetween(scan, fix) <= scan.accuracyM + fix.accuracyM
-    ? 'corrected'
-    : 'moved';
+  return isSharper && shift <= scan.accuracyM + fix.accuracyM ? 'corrected' : 'moved';
 }
 
 /** Completes the scan with a location. A first one or a real move notifies; a better fix only moves the pin. */
@@ -41,6 +45,7 @@ export const shareLocation = (services, scanKey, { lat, lng, accuracyM }) =>
       accuracyM: typeof accuracyM === 'number' ? Math.round(accuracyM) : null,
     };
     const verdict = judgeFix(before, fix);
+    if (verdict === 'blurrier') return;
     const notifies = verdict === 'first' || verdict === 'moved';
     const scan = await updateRow(inside.db, 'scans', before.id, {
       ...fix,

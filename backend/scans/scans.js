@@ -8,7 +8,7 @@ import { digest, newId, newSecret } from '../core/secrets.js';
 import { insertTogether } from '../core/services.js';
 import { ownedPet } from '../pets/access.js';
 
-const SCAN_KEY_MS = 12 * HOUR;
+export const SCAN_KEY_MS = 12 * HOUR;
 
 const insertScans = precompiledInsert((db, rows) => db.insertInto('scans').values(rows));
 
@@ -88,18 +88,10 @@ export function presentScan(scan, now) {
   };
 }
 
-export function scansOf({ db, now }, petId, page, since = 0) {
-  const scans = db
-    .selectFrom('scans')
-    .selectAll()
-    .where('petId', '=', petId)
-    .where('at', '>=', since);
+export async function listOwnedScans({ db, now }, ownerId, { petId, ...page }) {
+  await ownedPet(db, ownerId, petId);
+  const scans = db.selectFrom('scans').selectAll().where('petId', '=', petId);
   return readPage(scans, 'scans', 'at', page, (scan) => presentScan(scan, now()));
-}
-
-export async function listOwnedScans(services, ownerId, { petId, ...page }) {
-  await ownedPet(services.db, ownerId, petId);
-  return scansOf(services, petId, page);
 }
 
 export async function ownedScan({ db, now }, ownerId, id) {

@@ -33,13 +33,14 @@ test('a scan, its location and its message are one alert that notifies three tim
   );
 });
 
-test('a better fix moves the pin quietly, a resend does nothing, and a real move notifies', async (t) => {
+test('a better fix moves the pin quietly, a resend or a blurrier one does nothing, and a real move notifies', async (t) => {
   const push = new MemoryPushSender();
   const quiet = await worldFor(t, { push });
   const { owner, code } = await quiet.taggedPet();
   const scan = await quiet.scan(code);
   const sharp = { ...north(PARK, 400), accuracyM: 8 };
-  for (const fix of [{ ...PARK, accuracyM: 900 }, sharp, sharp]) await scan.locate(fix);
+  for (const fix of [{ ...PARK, accuracyM: 900 }, sharp, sharp, { ...PARK, accuracyM: 1500 }])
+    await scan.locate(fix);
   assert.equal(push.messages.length, 2);
   assert.equal((await owner.get(`/api/scans/v1/${scan.id}`)).lat, sharp.lat);
   await scan.locate({ ...north(PARK, 460), accuracyM: 8 });

@@ -231,3 +231,25 @@ test("the caretaker reports a slip to the owner and to walkers in the owner's ci
   for (const person of [owner, walker])
     assert.equal((await person.get('/api/alerts/v1')).items[0].title, 'Luna slipped loose');
 });
+
+test("correcting the caretaker's number takes every pet off the old link", async (t) => {
+  const { owner, pet, link, sitter, path } = await inCare(t);
+  const milo = await addPet(owner, { name: 'Milo' });
+  await owner.post(`${path}/apply-to-all`);
+  const corrected = await setCaretaker(owner, pet, { phone: '020 7946 0001' });
+  assert.equal((await sitter.send('GET', link)).status, 404);
+  assert.equal((await owner.get(`/api/caretakers/v1/${milo.id}`)).link, corrected.link);
+});
+
+test('a finder who scanned just before the period and writes during it can be answered', async (t) => {
+  const { world, code, link, sitter, submit } = await inCare(t, {
+    startsOn: '2031-05-10',
+    endsOn: '2031-05-10',
+  });
+  world.setClock('2031-05-09T23:55:00Z');
+  const scan = await world.scan(code);
+  world.skip(10 * MINUTE);
+  await scan.write({ note: 'Past midnight' });
+  assert.match(await sitter.get(link), new RegExp(`reply-${scan.id}`));
+  assert.equal((await submit({ scanId: scan.id, quick: 'on_my_way' })).status, 303);
+});

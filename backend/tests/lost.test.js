@@ -161,3 +161,14 @@ test('a suspended account sends no alerts or sightings, but its tags work', asyn
   await setSuspended(world.services, owner.user.id, false);
   assert.equal((await reportLost(owner, pet)).reachedCount, 1);
 });
+
+test("a walker's map hears of a located scan, and their late slip does not hide the owner's alert", async (t) => {
+  const { world, owner, pet, code, path, entrusted } = await inBogota(t);
+  const [walker, heard] = [await entrusted(), []];
+  const { id } = await reportLost(owner, pet);
+  world.services.bus.subscribe(walker.user.id, ({ type }) => heard.push(type));
+  await (await world.scan(code)).locate();
+  assert.deepEqual(heard, ['refresh']);
+  await walker.post(`${path}/slipped`);
+  assert.equal((await owner.get(`/api/pets/v1/${pet.id}`)).lostAlert.id, id);
+});

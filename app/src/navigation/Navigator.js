@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useIsRestoring } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { openAlert } from '../components/alerts/AlertBanner';
@@ -32,8 +32,12 @@ const subjectOf = ({ params }) => Object.values(params ?? {}).join();
 
 function Tabs() {
   const isWide = useIsWide();
+  const queryClient = useQueryClient();
+  // Tabs stay mounted, so coming back to one would otherwise show what it had.
+  const focus = () => queryClient.invalidateQueries({}, { cancelRefetch: false });
   return (
     <Tab.Navigator
+      screenListeners={{ focus }}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !isWide && <BottomBar {...props} />}
     >

@@ -19,7 +19,7 @@ export function LiveMapScreen({ route }) {
       <Panel
         icon="binoculars"
         title="No sightings yet"
-        text="You will be alerted to each one, and this map updates by itself."
+        text="This map updates by itself as they come in."
       />
     );
   return (

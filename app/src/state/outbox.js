@@ -44,6 +44,18 @@ export async function discardEdit(edit, account = currentAccount()) {
   await publish(account);
 }
 
+/** Takes what `sent` has set out of refused edits before it, so that trying those again cannot undo it. */
+async function supersede(account, sent) {
+  for (const edit of await readEdits(account)) {
+    if (edit.key >= sent.key || edit.id !== sent.id || edit.kind !== sent.kind) continue;
+    const kept = Object.entries(edit.values).filter(([name]) => !(name in sent.values));
+    const photoField = edit.photoField in sent.values ? undefined : edit.photoField;
+    await (kept.length
+      ? store(account, { ...edit, photoField, values: Object.fromEntries(kept) })
+      : discardEdit(edit, account));
+  }
+}
+
 /** Sends one edit. Returns false when it and all after it must wait. */
 async function attempt(account, edit, refusals) {
   try {
@@ -61,6 +73,7 @@ async function attempt(account, edit, refusals) {
     await store(account, { ...edit, problem: error.message });
     return true;
   }
+  await supersede(account, edit);
   // Screens show the edit until they have reloaded, so it never blinks out.
   await reloadScreens();
   await discardEdit(edit, account);

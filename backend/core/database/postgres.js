@@ -21,6 +21,7 @@ function joinInserts(queries) {
 
 const engine = {
   name: 'postgres',
+  writersAtOnce: 2,
   types: { id: 'uuid', bytes: 'bytea' },
   locked: (select) => select.forNoKeyUpdate(),
   unclaimed: (select) => select.forUpdate().skipLocked(),

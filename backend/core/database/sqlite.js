@@ -7,6 +7,7 @@ import { asOneTransaction, SqliteThreadDriver } from './sqliteDriver.js';
 // A write transaction holds the whole database, so there is nothing more to lock.
 const engine = {
   name: 'sqlite',
+  writersAtOnce: 1,
   types: { id: 'text', bytes: 'blob' },
   locked: (select) => select,
   unclaimed: (select) => select,

@@ -60,6 +60,9 @@ function Walking({ walk, mode, isLost }) {
           <Stopwatch since={walk.startedAt} />
         </Figure>
       </View>
+      {!walk.points.length && (
+        <Text kind="detail">Recording needs precise location, and works best outdoors.</Text>
+      )}
       {NOTICES[mode] && <Banner text={NOTICES[mode]} />}
       <Button icon="stop" label="Stop walk" busy={stop.isPending} onPress={() => stop.run()} />
       {!isLost && <SlippedButton walk={walk} />}
