@@ -5,8 +5,8 @@ const LARGEST_BATCH = 64;
 // One caller a turn, so that the next batch's queries are not held up behind all their replies.
 async function handOut(calls, results) {
   for (const [index, call] of calls.entries()) {
-    call.resolve(results[index]);
     await nextTurn();
+    call.resolve(results[index]);
   }
 }
 
@@ -20,7 +20,8 @@ export function batched(batchesAtOnce, runBatch) {
 
   async function drain() {
     draining += 1;
-    for (await nextTurn(); waiting.length; await nextTurn()) {
+    await nextTurn();
+    while (waiting.length) {
       const calls = waiting.splice(0, LARGEST_BATCH);
       try {
         handOut(calls, await runBatch(calls.map((call) => call.item)));

@@ -12,7 +12,12 @@ async function withEffects(commit) {
 export const insertTogether = (services, work) =>
   withEffects(async (afterCommit) => {
     const queries = [];
-    const result = await work({ ...services, insert: (query) => queries.push(query), afterCommit });
+    const result = await work({
+      ...services,
+      insert: (query) => queries.push(query),
+      // A turn later, so that the database can already be working on what comes next.
+      afterCommit: (effect) => afterCommit(() => setImmediate(effect)),
+    });
     await services.db.executeQuery(services.engine.joinInserts(queries));
     return result;
   });

@@ -1,18 +1,15 @@
 import { MEDICAL_KINDS } from '../../common/inputs.js';
 import { callLink, splitExtension, whatsappLink } from '../../common/phone.js';
-import { precompiledLookup } from '../core/database/precompiled.js';
 import { fill } from '../core/languages/index.js';
 import { photoUrlOf } from '../photos/photos.js';
 
-/** All medical entries of these pets. `publicView` picks the visible ones. */
-export const entriesOf = precompiledLookup((db, petIds) =>
+/** The query for a pet's medical entries. `publicView` picks the visible ones. */
+export const entriesOf = (db, petId) =>
   db
     .selectFrom('medicalEntries')
-    .select(['petId', 'kind', 'title', 'detail', 'date', 'photoId', 'publicVisible'])
-    .where('petId', 'in', petIds)
-    .orderBy('petId')
-    .orderBy('createdAt'),
-);
+    .select(['kind', 'title', 'detail', 'date', 'medicalEntries.photoId', 'publicVisible'])
+    .where('medicalEntries.petId', '=', petId)
+    .orderBy('medicalEntries.createdAt');
 
 export const contactLinks = (phone, whatsapp, greeting) => ({
   phone: splitExtension(phone).phone,
@@ -39,7 +36,7 @@ export function publicView({ pet, owner, caretaker }, entries, words) {
       ...contactLinks(caretaker.phone, caretaker.phone, greeting),
     },
     medical: entries
-      .filter((entry) => entry.petId === pet.id && entry.publicVisible)
+      .filter((entry) => entry.publicVisible)
       .map(({ kind, title, detail, date, photoId }) => ({
         kind,
         title,
@@ -51,5 +48,5 @@ export function publicView({ pet, owner, caretaker }, entries, words) {
   };
 }
 
-export const publicViewOf = async (services, household, words) =>
-  publicView(household, await entriesOf(services, [household.pet.id]), words);
+export const publicViewOf = async ({ db }, household, words) =>
+  publicView(household, await entriesOf(db, household.pet.id).execute(), words);

@@ -9,22 +9,21 @@ import { recordScans } from '../scans/scans.js';
 import { entriesOf } from './publicView.js';
 
 // Only an active tag has a pet.
-const householdsByCode = precompiledLookup((db, codes) =>
+const householdsByCode = precompiledLookup((db, codes, { jsonArrayFrom }) =>
   withHousehold(db.selectFrom('tags').innerJoin('pets', 'pets.id', 'tags.petId'))
-    .select('code')
+    .select(({ cast, ref }) => [
+      'code',
+      cast(jsonArrayFrom(entriesOf(db, ref('pets.id'))), 'text').as('entries'),
+    ])
     .where('code', 'in', codes),
 );
 
 async function readTags(services, codes) {
   const rows = await householdsByCode(services, codes);
-  const entries = await entriesOf(
-    services,
-    rows.map((row) => row.id),
-  );
   const tags = new Map(
     rows.map((row) => [
       row.code,
-      { code: row.code, household: toHousehold(row, services.now()), entries },
+      { code: row.code, household: toHousehold(row, services.now()), entries: row.entries },
     ]),
   );
   return codes.map((code) => tags.get(code));
@@ -51,12 +50,10 @@ async function openTags(services, openings) {
   );
   const isScanned = (tag, index) => tag && openings[index].isScan;
   const keys = await tryRecording(services, tags.filter(isScanned));
-  return tags.map((tag, index) =>
-    isScanned(tag, index) ? { ...tag, scanKey: keys.shift() } : tag,
-  );
+  return tags.map((tag, index) => [tag, isScanned(tag, index) ? keys.shift() : null]);
 }
 
-/** Returns `open(typedCode, address, {isScan})`, which gives `{code, household, entries, scanKey}`. */
+/** Returns `open(typedCode, address, {isScan})`, which gives `{household, entries, scanKey}`. */
 export function tagDesk(services) {
   // One connection for the whole batch, so that it waits behind other work only once.
   const openTag = batched(services.engine.writersAtOnce, (openings) =>
@@ -73,8 +70,8 @@ export function tagDesk(services) {
   return async function open(typedCode, address, { isScan }) {
     if (slowed.has(address)) await spend(services, 'slowedOpenings', address);
     const code = readTagCode(typedCode);
-    const tag = code && (await openTag({ code, isScan }));
-    if (tag) return tag;
+    const [tag, scanKey] = code ? await openTag({ code, isScan }) : [];
+    if (tag) return { household: tag.household, entries: JSON.parse(tag.entries), scanKey };
     if (code) await noteGuess(address);
     throw new Refusal(404, 'This tag is not active');
   };

@@ -1,4 +1,5 @@
 import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
 import { PostgresBus } from './postgresBus.js';
@@ -27,6 +28,7 @@ const engine = {
   unclaimed: (select) => select.forUpdate().skipLocked(),
   lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
   joinInserts,
+  jsonArrayFrom,
   isConstraintError: (error) => /^(23|40P01)/.test(error.code),
 };
 

@@ -5,7 +5,7 @@ function compiledPerCount(build) {
   const compiled = new Map();
   return ({ db, engine }, items, parameters) => {
     const key = engine.name + items.length;
-    if (!compiled.has(key)) compiled.set(key, build(db, items).compile().sql);
+    if (!compiled.has(key)) compiled.set(key, build(db, items, engine).compile().sql);
     return CompiledQuery.raw(compiled.get(key), parameters);
   };
 }

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { Kysely, SqliteDialect } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import { LocalBus } from '../bus.js';
 import { OperatorError } from '../errors.js';
 import { asOneTransaction, SqliteThreadDriver } from './sqliteDriver.js';
@@ -12,6 +13,7 @@ const engine = {
   locked: (select) => select,
   unclaimed: (select) => select,
   lockSchema: async () => {},
+  jsonArrayFrom,
   isConstraintError: (error) => error.code?.startsWith('SQLITE_CONSTRAINT'),
   joinInserts: asOneTransaction,
 };
