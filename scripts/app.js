@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
 import { installWhenStale, runExpo } from './lib/setup.js';
 
-if (existsSync('.env')) process.loadEnvFile();
 await installWhenStale();
+(await import('dotenv')).config({ quiet: true });
 console.log('The app looks for the backend on this machine. Run it with: npm start -- --lan');
 await runExpo(['start', ...process.argv.slice(2)]);

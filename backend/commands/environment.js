@@ -1,10 +1,11 @@
-import { existsSync } from 'node:fs';
+import dotenv from 'dotenv';
 import { OperatorError } from '../core/errors.js';
 import { openServices } from '../core/services.js';
 import { readSettings } from '../core/settings.js';
 
 export function loadSettings() {
-  if (existsSync('.env')) process.loadEnvFile();
+  // Node's own reader silently drops the setting that follows a line of spaces.
+  dotenv.config({ quiet: true });
   return readSettings(process.env);
 }
 

@@ -17,7 +17,7 @@ test('minting prints one code a line and writes both print files', async () => {
   const env = await freshData();
   await writeFile(
     join(env.DATA_DIR, '.env'),
-    'PUBLIC_URL=https://pets.example.org/\nTRUST_PROXY=127.0.0.1\n',
+    '\uFEFFTRUST_PROXY=127.0.0.1\r\n  \r\nPUBLIC_URL = https://pets.example.org/\r\n',
   );
   const mint = () =>
     runCommand(['tags', 'mint', '25', '--pdf', 'tags.pdf', '--csv', 'tags.csv'], env);
