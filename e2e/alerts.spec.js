@@ -16,16 +16,24 @@ import {
 
 const permissions = ['notifications'];
 
-/** Lets a test cut and restore the alert socket alone. */
+/** Lets a test cut the alert socket once it has settled, and restore it. */
 function socketSwitch() {
-  let [isCut, current] = [false, null];
+  let [isCut, current, catchUps] = [false, null, 0];
   return {
-    prepare: (page) =>
-      page.routeWebSocket(/live/, (socket) => {
+    async prepare(page) {
+      page.on(
+        'requestfinished',
+        (request) => (catchUps += Number(request.url().includes('/missed'))),
+      );
+      await page.routeWebSocket(/live/, (socket) => {
         current = socket;
-        return isCut ? socket.close() : socket.connectToServer();
-      }),
+        if (isCut) return socket.close();
+        socket.connectToServer().onMessage((message) => isCut || socket.send(message));
+      });
+    },
     async whileCut(work) {
+      // The app catches up at launch, and again when its socket is ready.
+      await expect.poll(() => catchUps).toBeGreaterThanOrEqual(2);
       isCut = true;
       await current.close();
       await work();
