@@ -17,7 +17,6 @@ export const palette = {
   rule: '#E0E0E0',
 
   page: '#F6F6F6',
-  panel: '#F9FAFB',
   white: '#FFFFFF',
   black: '#000000',
   scrim: 'rgba(0, 0, 0, 0.5)',
@@ -26,7 +25,6 @@ export const palette = {
 
   greenTint: '#F0F9E5',
   blueTint: '#E7F3F8',
-  sandTint: '#FEF0DA',
   stoneTint: '#E8E9E2',
   amberTint: '#FFF3CD',
   redTint: '#FDECEE',

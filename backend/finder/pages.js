@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { negotiate } from '@fastify/accept-negotiator';
 import { readTagCode } from '../../common/tagCode.js';
 import { encodings } from '../core/http/compression.js';
@@ -7,6 +6,7 @@ import { clientAddress, perMinute } from '../core/http/route.js';
 import { languages, wordsFor } from '../core/languages/index.js';
 import { REQUEST_RATES } from '../core/limits.js';
 import { sendHtml, sendNotice, setUpPages } from '../core/pages/pages.js';
+import { readSource } from '../core/pages/shell.js';
 import { startThread } from '../core/threads.js';
 import { scanByKey } from '../scans/scans.js';
 import { takeMessage, newestReply } from './conversation.js';
@@ -14,7 +14,7 @@ import { publicView } from './publicView.js';
 import { isPerson, isPrefetch } from './visitors.js';
 
 function serveScriptPerLanguage(app) {
-  const source = readFileSync(new URL('./browser/tagPage.js', import.meta.url), 'utf8');
+  const source = readSource('backend/finder/browser/tagPage.js');
   for (const { code, location, message } of Object.values(languages)) {
     const script = `${source}enliven(${JSON.stringify({ ...location, messageSent: message.sent })});`;
     app.get(`/static/finder/${code}.js`, (request, reply) =>
